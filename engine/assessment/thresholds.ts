@@ -1,0 +1,27 @@
+import type { BenefitStatus, ThresholdStatus } from '@/engine/assessment/types';
+import { BENEFIT_TYPES } from '@/engine/benefits';
+import { applyRate, toExact } from '@/engine/money';
+import { getThreshold } from '@/engine/rules/lookup';
+import type { RulesPack } from '@/engine/rules/schema';
+
+export interface Incomes {
+  recognizedIncome: number;
+  medicalIncome: number;
+}
+
+function getThresholdStatus(income: number, threshold: number, pack: RulesPack): ThresholdStatus {
+  if (income <= threshold) return 'eligible';
+  return toExact(income - threshold) <= applyRate(toExact(threshold), pack.closeMarginRate) ? 'close' : 'not';
+}
+
+export function compareWithThresholds(
+  incomes: Incomes,
+  householdSize: number,
+  pack: RulesPack,
+): BenefitStatus[] {
+  return BENEFIT_TYPES.map((type) => {
+    const income = type === 'medical' ? incomes.medicalIncome : incomes.recognizedIncome;
+    const threshold = getThreshold(pack, householdSize, type);
+    return { type, income, threshold, status: getThresholdStatus(income, threshold, pack) };
+  });
+}

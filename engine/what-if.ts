@@ -1,0 +1,116 @@
+import { assessProperty } from '@/engine/assessment/property';
+import { findQualifyingRange } from '@/engine/assessment/qualifying-range';
+import { calculateReading, listRuleContexts } from '@/engine/assessment/reading';
+import type { BenefitStatus, QualifyingRange, RuleContext } from '@/engine/assessment/types';
+import { BENEFIT_TYPES, type BenefitType } from '@/engine/benefits';
+import type { IsoDate } from '@/engine/calendar';
+import { getCircumstances, type EvaluationSource } from '@/engine/evaluate';
+import { omitUnknownAmounts, replaceAmount, type AmountRef } from '@/engine/household/amounts';
+import type { EarnerGroup, Household } from '@/engine/household/types';
+import type { RulesPack } from '@/engine/rules/schema';
+
+export interface BenefitLimit {
+  type: BenefitType;
+  range: QualifyingRange;
+}
+
+export interface WageScenario {
+  household: Household;
+  /** The earner whose wage varies. */
+  earnerIndex: number;
+  context: RuleContext;
+  /** True when the support obligation blocks 생계급여 at every wage. */
+  isLivelihoodBlocked: boolean;
+}
+
+export interface WagePoint {
+  wage: number;
+  livelihoodPayment: number;
+  housingPayment: number;
+  /** The wage plus both payments. */
+  total: number;
+  benefitStatuses: BenefitStatus[];
+}
+
+/** The limits and the wage curve under one car test. */
+export interface WhatIfReading {
+  scenario: WageScenario;
+  wageLimits: BenefitLimit[];
+  savingsLimits: BenefitLimit[];
+  curve: WagePoint[];
+}
+
+export const WAGE_STEP = 100_000;
+
+const CURVE_SEGMENT_COUNT = 30;
+const MIN_CURVE_WAGE = 20 * WAGE_STEP;
+const CURVE_HEADROOM = 1.15;
+
+function findBenefitLimits(household: Household, ref: AmountRef, context: RuleContext): BenefitLimit[] {
+  return BENEFIT_TYPES.map((type) => ({ type, range: findQualifyingRange(household, ref, type, context) }));
+}
+
+export function listLimitAmounts(limits: BenefitLimit[]): number[] {
+  return limits.flatMap(({ range }) => (range.kind === 'atMost' ? [range.amount] : []));
+}
+
+export function calculateWagePoints(scenario: WageScenario, wages: number[]): WagePoint[] {
+  const { household, earnerIndex, context, isLivelihoodBlocked } = scenario;
+  const property = assessProperty(household, context);
+  return wages.map((wage) => {
+    const changed = replaceAmount(household, { field: 'earned', index: earnerIndex }, wage);
+    const reading = calculateReading(changed, context, property);
+    const livelihoodPayment = isLivelihoodBlocked ? 0 : reading.livelihoodPayment;
+    const housingPayment = reading.housing.payment;
+    const total = wage + livelihoodPayment + housingPayment;
+    return { wage, livelihoodPayment, housingPayment, total, benefitStatuses: reading.benefitStatuses };
+  });
+}
+
+/** Samples wages from 0 to past the last limit, and on both sides of each limit. */
+function calculateWageCurve(scenario: WageScenario, limits: BenefitLimit[]): WagePoint[] {
+  const lastLimit = Math.max(0, ...listLimitAmounts(limits));
+  const maxWage = Math.max(MIN_CURVE_WAGE, Math.ceil((lastLimit * CURVE_HEADROOM) / WAGE_STEP) * WAGE_STEP);
+  const evenWages = Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) =>
+    Math.round((maxWage * index) / CURVE_SEGMENT_COUNT),
+  );
+  const limitWages = listLimitAmounts(limits).flatMap((amount) => [amount, amount + 1]);
+  const wages = [...evenWages, ...limitWages];
+  return calculateWagePoints(
+    scenario,
+    wages.sort((left, right) => left - right),
+  );
+}
+
+/**
+ * Finds each benefit's highest wage and highest savings, once for each car test that changes them.
+ * `earner` is the index of a current earner, or the group of a member who would start to work.
+ */
+export function exploreWhatIf(
+  source: EvaluationSource,
+  earner: number | EarnerGroup,
+  pack: RulesPack,
+  date: IsoDate,
+): WhatIfReading[] {
+  const current = omitUnknownAmounts(source.household);
+  const isNewEarner = typeof earner === 'string';
+  const earners = isNewEarner
+    ? [...current.earners, { groups: [earner], earned: 0, business: 0 }]
+    : current.earners;
+  const household = { ...current, earners };
+  const earnerIndex = isNewEarner ? current.earners.length : earner;
+  const isLivelihoodBlocked = getCircumstances(source, pack, date).obligation?.livelihood === 'blocks';
+
+  const [primary, ...alternatives] = listRuleContexts(household, pack, date).map((context) => {
+    const scenario = { household, earnerIndex, context, isLivelihoodBlocked };
+    const wageLimits = findBenefitLimits(household, { field: 'earned', index: earnerIndex }, context);
+    const savingsLimits = findBenefitLimits(household, { field: 'financial' }, context);
+    return { scenario, wageLimits, savingsLimits, curve: calculateWageCurve(scenario, wageLimits) };
+  });
+  const serializeLimits = (reading: WhatIfReading): string =>
+    JSON.stringify([reading.wageLimits, reading.savingsLimits]);
+  return [
+    primary,
+    ...alternatives.filter((reading) => serializeLimits(reading) !== serializeLimits(primary)),
+  ];
+}
