@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+
+export function navigateHome(): void {
+  router.dismissTo('/');
+}
+
+/** A screen opened by a link has nothing behind it, and goes to Home. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** A null `profileId` creates a profile. Save then opens the result, or goes back to the caller. */
+export function openProfileEditor(profileId: string | null, afterSave: 'result' | 'back'): void {
+  router.navigate({
+    pathname: '/households/edit',
+    params: profileId ? { profileId, afterSave } : { afterSave },
+  });
+}

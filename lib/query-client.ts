@@ -1,0 +1,11 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/** All data is local: nothing pauses offline, and a query is stale only after a write invalidates it. */
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

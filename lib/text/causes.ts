@@ -1,0 +1,97 @@
+import type { TFunction } from 'i18next';
+
+import type { BenefitType } from '@/engine/benefits';
+import { getAppealRoute } from '@/engine/rejection/review';
+import type { Finding, IncomeComparison } from '@/engine/rejection/types';
+import type { RulesPack } from '@/engine/rules/schema';
+import { describeAmount, listNonZeroFigures, type Explanation, type Figure } from '@/lib/text/common';
+import { describeVehicleName, describeVehicleReason } from '@/lib/text/vehicles';
+
+type AmountCause = Extract<Finding, { evidence: IncomeComparison }>;
+
+function listComparisonFigures({ category, evidence }: AmountCause, t: TFunction): Figure[] {
+  const isTransfer = category === 'publicTransfer';
+  return [
+    {
+      label: t(isTransfer ? 'cause.countedInFull' : 'result.recognizedIncome'),
+      value: describeAmount(evidence.incomeWith, t),
+    },
+    {
+      label: t(isTransfer ? 'cause.countedCorrectly' : 'cause.incomeWithout'),
+      value: describeAmount(evidence.incomeWithout, t),
+    },
+    { label: t('cause.threshold'), value: describeAmount(evidence.threshold, t) },
+  ];
+}
+
+function describeEffect({ isDecisive, impact, evidence }: AmountCause, t: TFunction): string {
+  if (impact === 0) return t('cause.effect.none');
+  if (isDecisive) return t('cause.effect.decisive', { impact });
+  return t(
+    evidence.incomeWith > evidence.threshold ? 'cause.effect.overAnyway' : 'cause.effect.withinAnyway',
+    { impact },
+  );
+}
+
+export function describeTransferNames({ evidence }: Finding<'publicTransfer'>, t: TFunction): string {
+  return evidence.transfers.map(({ kind }) => t(`transferKind.${kind}.name`)).join(', ');
+}
+
+function listDetails(cause: AmountCause, t: TFunction): string[] {
+  switch (cause.category) {
+    case 'vehicle':
+      return cause.evidence.vehicles.map(
+        (row) => `${describeVehicleName(row, t)}: ${describeVehicleReason(row, t)}`,
+      );
+    case 'publicTransfer':
+      return cause.isSupported ? [t('cause.transferDetail', { names: describeTransferNames(cause, t) })] : [];
+    case 'financial':
+      return cause.evidence.amount > 0 ? [t('cause.financialDetail', { ...cause.evidence })] : [];
+    default:
+      return [];
+  }
+}
+
+/** Gives the evidence for a cause: a sentence, and the figure against its limit. */
+export function explainCause(cause: Finding, t: TFunction): Explanation {
+  switch (cause.category) {
+    case 'obligation':
+      return {
+        sentence: t(`obligationEffect.${cause.evidence.effect}`),
+        figures: [
+          {
+            label: t('cause.obligorIncomeLimit'),
+            value: t('format.spokenWon', { amount: cause.evidence.annualIncomeLimit }),
+          },
+          {
+            label: t('cause.obligorPropertyLimit'),
+            value: t('format.spokenWon', { amount: cause.evidence.propertyLimit }),
+          },
+          ...listNonZeroFigures([[t('cause.obligorMedicalLine'), cause.evidence.medicalLine]], t),
+        ],
+      };
+    case 'householdComposition':
+      return { sentence: t('cause.householdDetail', { ...cause.evidence }), figures: [] };
+    case 'documents':
+      return { sentence: t('cause.documentsDetail'), figures: [] };
+    default:
+      return {
+        sentence: [...listDetails(cause, t), describeEffect(cause, t)].join(' '),
+        figures: listComparisonFigures(cause, t),
+      };
+  }
+}
+
+export function listAppealSteps(
+  benefit: BenefitType,
+  { procedure, appealDays }: RulesPack,
+  t: TFunction,
+): string[] {
+  const periods = { ...procedure, appealDays };
+  return [
+    t('appeal.steps.ask'),
+    t(`appeal.steps.file.${getAppealRoute(benefit)}`, periods),
+    t('appeal.steps.wait', periods),
+    t('appeal.steps.escalate', periods),
+  ];
+}

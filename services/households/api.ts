@@ -1,0 +1,153 @@
+import { nanoid } from 'nanoid/non-secure';
+
+import { upsertRow, type SqlConnection } from '@/api/database/connection';
+import type { Database } from '@/api/database/database';
+import type { IsoDate } from '@/engine/calendar';
+import { PROFILE_FLAGS, type ProfileContent } from '@/engine/household/profile';
+import { getRegionClass } from '@/engine/rules/lookup';
+import type { RulesPack } from '@/engine/rules/schema';
+import { buildSearchPattern } from '@/lib/hangul-search';
+import { deleteDraftRow } from '@/services/drafts/api';
+import { writeEntryRows } from '@/services/households/entry-rows';
+import {
+  buildRecordQuery,
+  parseRecordRow,
+  RECORD_BY_ID_QUERY,
+  type RecordRow,
+} from '@/services/households/record-query';
+import type { HouseholdFilter, HouseholdRecord } from '@/services/households/types';
+import type { Page } from '@/services/records/queries';
+
+export interface ProfileInput {
+  /** Null creates a profile. */
+  profileId: string | null;
+  content: ProfileContent;
+  pack: RulesPack;
+}
+
+const URGENCY_ORDER = 'nearestNoticeDate NULLS LAST, isOutdated DESC, lastUpdate DESC, profileRowId DESC';
+
+const LIST_QUERY = buildRecordQuery(
+  `SELECT id, rowid AS profileRowId, updatedAt AS lastUpdate,
+    (SELECT min(noticeDate) FROM RejectionCase
+      WHERE profileId = HouseholdProfile.id AND closed = 0 AND noticeDate >= ?) AS nearestNoticeDate,
+    coalesce((SELECT stale OR rulesVersion != ? FROM CalcResult
+      WHERE profileId = HouseholdProfile.id ORDER BY sequence DESC LIMIT 1), 0) AS isOutdated
+  FROM HouseholdProfile
+  WHERE lower(replace(label, ' ', '')) GLOB lower(?)
+  ORDER BY ${URGENCY_ORDER} LIMIT ? OFFSET ?`,
+  URGENCY_ORDER,
+);
+
+const ACTIVE_QUERY = buildRecordQuery(`SELECT coalesce(
+  (SELECT id FROM HouseholdProfile WHERE id = ?),
+  (SELECT id FROM HouseholdProfile ORDER BY rowid DESC LIMIT 1)) AS id`);
+
+/** Lists the nearest running appeal deadline first, then outdated results, then the latest edit. */
+export async function listHouseholds(
+  database: Database,
+  filter: HouseholdFilter,
+  page: Page,
+): Promise<HouseholdRecord[]> {
+  const params = [filter.minNoticeDate, filter.rulesVersion, buildSearchPattern(filter.searchText)];
+  const rows = await database.queryRows<RecordRow>(LIST_QUERY, [...params, page.limit, page.offset]);
+  return rows.map(parseRecordRow);
+}
+
+export async function listAllHouseholds(database: Database): Promise<HouseholdRecord[]> {
+  const rows = await database.queryRows<RecordRow>(buildRecordQuery('SELECT id FROM HouseholdProfile'));
+  return rows.map(parseRecordRow);
+}
+
+export async function countHouseholds(database: Database): Promise<number> {
+  const [{ count }] = await database.queryRows<{ count: number }>(
+    'SELECT count(*) AS count FROM HouseholdProfile',
+  );
+  return count;
+}
+
+export async function readHousehold(
+  database: Database,
+  profileId: string | null,
+): Promise<HouseholdRecord | null> {
+  const [row] = await database.queryRows<RecordRow>(RECORD_BY_ID_QUERY, [profileId]);
+  return row ? parseRecordRow(row) : null;
+}
+
+/** Reads the household `preferredId`, or the newest one if there is no such household. */
+export async function readActiveHousehold(
+  database: Database,
+  preferredId: string | null,
+): Promise<HouseholdRecord | null> {
+  const [row] = await database.queryRows<RecordRow>(ACTIVE_QUERY, [preferredId]);
+  return row ? parseRecordRow(row) : null;
+}
+
+/** Serializes every answer of a profile except its label. */
+async function serializeAnswers(connection: SqlConnection, profileId: string): Promise<string> {
+  const rows = await connection.getAllAsync<RecordRow>(RECORD_BY_ID_QUERY, [profileId]);
+  return JSON.stringify(
+    rows.map(parseRecordRow).map(({ place, tenure, flags, household }) => [place, tenure, flags, household]),
+  );
+}
+
+/** Runs `edit`, and marks the profile's saved results and cases stale if it changed an answer. */
+export async function applyProfileEdit(
+  connection: SqlConnection,
+  profileId: string,
+  edit: () => Promise<unknown>,
+): Promise<void> {
+  const answersBefore = await serializeAnswers(connection, profileId);
+  await edit();
+  if ((await serializeAnswers(connection, profileId)) === answersBefore) return;
+
+  await connection.runAsync('UPDATE CalcResult SET stale = 1 WHERE profileId = ?', [profileId]);
+  await connection.runAsync('UPDATE RejectionCase SET stale = 1 WHERE profileId = ?', [profileId]);
+}
+
+/** Saves the profile, its stale marks and the removal of its draft in one transaction. Returns its id. */
+export async function saveProfile(database: Database, input: ProfileInput, now: Date): Promise<string> {
+  const { label, place, tenure, flags, household } = input.content;
+  const id = input.profileId ?? nanoid();
+  const existing = await readHousehold(database, input.profileId);
+  await database.runTransaction(async (connection) => {
+    await applyProfileEdit(connection, id, async () => {
+      await upsertRow(connection, 'HouseholdProfile', {
+        id,
+        label,
+        householdSize: household.householdSize,
+        regionClass: getRegionClass(input.pack, household.area),
+        place,
+        tenure,
+        flags: JSON.stringify(flags, [...PROFILE_FLAGS]),
+        childrenUnder18: household.childrenUnder18,
+        nobodyCanWork: household.nobodyCanWork,
+        createdAt: existing?.createdAt ?? now.toISOString(),
+        updatedAt: now.toISOString(),
+      });
+      await writeEntryRows(connection, id, household);
+    });
+    await deleteDraftRow(connection, input.profileId);
+  });
+  return id;
+}
+
+export function deleteProfile(database: Database, profileId: string): Promise<void> {
+  return database.runDeletion((connection) =>
+    connection.runAsync('DELETE FROM HouseholdProfile WHERE id = ?', [profileId]),
+  );
+}
+
+export interface ApplicationDateInput {
+  profileId: string;
+  applicationDate: IsoDate | null;
+}
+
+export function saveApplicationDate(database: Database, input: ApplicationDateInput): Promise<void> {
+  return database.runTransaction((connection) =>
+    connection.runAsync('UPDATE HouseholdProfile SET applicationDate = ? WHERE id = ?', [
+      input.applicationDate,
+      input.profileId,
+    ]),
+  );
+}

@@ -1,0 +1,42 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Database } from '@/api/database/database';
+import { useDependencies } from '@/api/dependencies';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { RECORDS_KEY } from '@/services/records/queries';
+
+export type Mutation<Input = void, Output = void> = UseMutationResult<Output, Error, Input>;
+
+interface MutationCallbacks<Input> {
+  /** Applies an optimistic update before the write. */
+  onMutate?: (input: Input) => void;
+  /** Runs after the commit and before the refetch, while a deleted record's screen is still mounted. */
+  onSuccess?: () => void;
+}
+
+/** Returns the handler that tells the user that a write failed. */
+export function useWriteErrorHandler(): () => void {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  return () => showToast(t('storage.writeFailed'), 'danger');
+}
+
+/** A write to SQLite. It reports a failure, and settles once the visible records are read again. */
+export function useRecordMutation<Input, Output>(
+  write: (database: Database, input: Input, now: Date) => Promise<Output>,
+  callbacks?: MutationCallbacks<Input>,
+): Mutation<Input, Output> {
+  const { database, getCurrentTime } = useDependencies();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input: Input) => write(database, input, getCurrentTime()),
+    ...callbacks,
+    onError: useWriteErrorHandler(),
+    onSettled: () => {
+      // Unobserved records are dropped, so that a screen opened later never starts from old data.
+      queryClient.removeQueries({ queryKey: [RECORDS_KEY], type: 'inactive' });
+      return queryClient.invalidateQueries({ queryKey: [RECORDS_KEY] });
+    },
+  });
+}
