@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { PagedList } from '@/components/common/PagedList';
+import { PageTitle } from '@/components/common/PageTitle';
+import { RecalculateAllNotice } from '@/components/result/RecalculateAllNotice';
+import { SavedResultCard } from '@/components/result/SavedResultCard';
+import { useSavedResults } from '@/services/results/queries';
+
+export default function SavedResultsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useSavedResults();
+  return (
+    <PagedList
+      query={query}
+      header={
+        <>
+          <PageTitle>{t('saved.title')}</PageTitle>
+          <RecalculateAllNotice />
+        </>
+      }
+      emptyState={
+        <EmptyState
+          icon="bookmark-outline"
+          title={t('saved.emptyTitle')}
+          message={t('saved.emptyMessage')}
+          action={{ label: t('saved.emptyAction'), onPress: () => router.navigate('/results/current') }}
+        />
+      }
+      renderItem={(result) => <SavedResultCard result={result} />}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MissingContent } from '@/components/common/MissingContent';
+import { QueryFallback } from '@/components/common/QueryContent';
+import { StackScreen } from '@/components/common/StackScreen';
+import { ProfileEditor } from '@/components/editor/ProfileEditor';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { navigateBack } from '@/lib/navigation';
+import { useDrafts } from '@/services/drafts/queries';
+import { useHousehold } from '@/services/households/queries';
+import { useUpdateSettings } from '@/services/settings/mutations';
+
+export default function EditHouseholdScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { profileId = null, afterSave } = useLocalSearchParams<{ profileId?: string; afterSave?: string }>();
+  const { data: record, error: recordError } = useHousehold(profileId);
+  const { data: drafts, error: draftsError } = useDrafts();
+  const updateSettings = useUpdateSettings();
+  const showToast = useShowToast();
+
+  function handleSaved(savedProfileId: string): void {
+    updateSettings({ activeProfileId: savedProfileId });
+    showToast(t('editor.saved'));
+    if (afterSave === 'back') navigateBack();
+    else router.replace('/results/current');
+  }
+
+  const isMissing = profileId !== null && record === null;
+  if (record === undefined || drafts === undefined || isMissing) {
+    return (
+      <StackScreen title={t('households.profile')}>
+        {isMissing ? <MissingContent /> : <QueryFallback error={recordError ?? draftsError} />}
+      </StackScreen>
+    );
+  }
+  const draft = drafts.find((candidate) => candidate.profileId === profileId);
+  return <ProfileEditor key={profileId} record={record} draft={draft} onSaved={handleSaved} />;
+}

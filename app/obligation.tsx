@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '@/components/common/QueryContent';
+import { StackHeader } from '@/components/common/StackHeader';
+import { ObligationCheck } from '@/components/obligation/ObligationCheck';
+import { useActiveHousehold } from '@/services/households/queries';
+
+export default function ObligationScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useActiveHousehold();
+  return (
+    <>
+      <StackHeader title={t('tool.obligation.title')} />
+      <QueryContent query={query}>
+        {(record) => <ObligationCheck key={record?.id} record={record} />}
+      </QueryContent>
+    </>
+  );
+}

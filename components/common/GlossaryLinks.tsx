@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type ko from '@/assets/locales/ko.json';
+import { Row } from '@/components/common/Row';
+import { Sheet } from '@/components/common/Sheet';
+import { TextButton } from '@/components/common/TextButton';
+import { Typography } from '@/components/common/Typography';
+
+export type GlossaryTerm = keyof typeof ko.glossary.terms;
+
+/** Official terms, each of which opens its meaning in one sentence. */
+export function GlossaryLinks({ terms }: { terms: GlossaryTerm[] }): ReactNode {
+  const { t } = useTranslation();
+  const [openTerm, setOpenTerm] = useState<GlossaryTerm | null>(null);
+  return (
+    <Row>
+      {terms.map((term) => {
+        const name = t(`glossary.terms.${term}.name`);
+        return (
+          <TextButton
+            key={term}
+            icon="help-circle-outline"
+            label={name}
+            spokenLabel={t('glossary.open', { name })}
+            onPress={() => setOpenTerm(term)}
+          />
+        );
+      })}
+      {openTerm && (
+        <Sheet title={t(`glossary.terms.${openTerm}.name`)} onClose={() => setOpenTerm(null)}>
+          <Typography>{t(`glossary.terms.${openTerm}.meaning`)}</Typography>
+        </Sheet>
+      )}
+    </Row>
+  );
+}

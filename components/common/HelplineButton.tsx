@@ -1,0 +1,27 @@
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { useRules } from '@/services/rules/queries';
+
+/** Opens the dialler with the number filled in, which needs no permission. */
+export function HelplineButton(): ReactNode {
+  const { t } = useTranslation();
+  const { helpline } = useRules().pack.guidance;
+  const showToast = useShowToast();
+
+  function handlePress(): void {
+    openURL(`tel:${helpline}`).catch(() => showToast(t('helpline.unavailable', { helpline }), 'warning'));
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      icon="call-outline"
+      label={t('helpline.call', { helpline })}
+      onPress={handlePress}
+    />
+  );
+}

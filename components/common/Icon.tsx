@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+import { colors, type ColorName } from '@/constants/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}
+
+/** Decorative: the text beside an icon carries its meaning. */
+export function Icon({ name, color = 'secondary', size = 22 }: Props): ReactNode {
+  return <Ionicons aria-hidden name={name} color={colors[color]} size={size} />;
+}

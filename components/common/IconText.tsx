@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/common/Icon';
+import { TONE_ICONS } from '@/components/common/Notice';
+import { Typography } from '@/components/common/Typography';
+import { spacing, tones, type Tone } from '@/constants/theme';
+
+interface Props {
+  text: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function IconText({ text, tone = 'brand', icon }: Props): ReactNode {
+  return (
+    <View style={styles.line}>
+      <View style={styles.icon}>
+        <Icon name={icon ?? TONE_ICONS[tone]} color={tones[tone].accent} size={20} />
+      </View>
+      <Typography>{text}</Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing.sm },
+  icon: { paddingTop: 3 },
+});

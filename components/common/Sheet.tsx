@@ -1,0 +1,98 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ReduceMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/common/IconButton';
+import { Typography } from '@/components/common/Typography';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useBottomPadding } from '@/hooks/use-bottom-padding';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const ANIMATION = { duration: 200, reduceMotion: ReduceMotion.System };
+
+function SheetHandle(): ReactNode {
+  return <View style={styles.handle} />;
+}
+
+/**
+ * Open for as long as it is mounted. The `Modal` around it moves focus in and back, hides the
+ * screen behind from screen readers, and closes on Android's Back button and on Escape.
+ */
+export function Sheet({ title, onClose, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const topInset = useSafeAreaInsets().top + sizes.touchTarget;
+  const paddingBottom = useBottomPadding() + spacing.md;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.column}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={ANIMATION}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            enablePanDownToClose
+            topInset={topInset}
+            onClose={onClose}
+            style={styles.sheet}
+          >
+            <BottomSheetScrollView>
+              <View onAccessibilityEscape={onClose} style={[styles.content, { paddingBottom }]}>
+                <View style={styles.header}>
+                  <Typography role="heading" aria-level={2} variant="title" style={styles.title}>
+                    {title}
+                  </Typography>
+                  <IconButton icon="close" label={t('action.close')} onPress={onClose} />
+                </View>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', backgroundColor: colors.backdrop },
+  column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, pointerEvents: 'box-none' },
+  sheet: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.inverseSecondary,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  title: { flex: 1 },
+});

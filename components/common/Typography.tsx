@@ -1,0 +1,53 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+
+import { colors, fonts, fontSizes, LINE_HEIGHT_RATIO, type ColorName } from '@/constants/theme';
+import { useTextScale } from '@/hooks/use-text-scale';
+
+type Variant = keyof typeof fontSizes;
+
+interface Props extends TextProps {
+  variant?: Variant;
+  color?: ColorName;
+  isBold?: boolean;
+  isCentered?: boolean;
+  ref?: Ref<Text>;
+}
+
+/** Large type grows by as many points as body text does, so that amounts still fit on one line. */
+function getSizeStyle(variant: Variant, textScale: number): TextStyle {
+  const baseSize = fontSizes[variant];
+  const fontSize = baseSize + Math.min(baseSize, fontSizes.body) * (textScale - 1);
+  return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) };
+}
+
+/** All text goes through this component, which applies the font, the text size and Korean word wrap. */
+export function Typography({
+  variant = 'body',
+  color = variant === 'caption' ? 'secondary' : 'text',
+  isBold = variant !== 'body' && variant !== 'caption',
+  isCentered,
+  style,
+  ...textProps
+}: Props): ReactNode {
+  const sizeStyle = getSizeStyle(variant, useTextScale());
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      textBreakStrategy="simple"
+      style={[
+        isBold ? styles.bold : styles.regular,
+        isCentered && styles.centered,
+        { color: colors[color], ...sizeStyle },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  regular: { fontFamily: fonts.regular, flexShrink: 1, maxWidth: '100%' },
+  bold: { fontFamily: fonts.semibold, flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,61 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/common/Notice';
+import { BenefitCard } from '@/components/compare/BenefitCard';
+import { OtherSupportCard } from '@/components/result/OtherSupportCard';
+import { ProvisionalCard } from '@/components/result/ProvisionalCard';
+import { getBenefitStatus } from '@/engine/assessment/reading';
+import type { Reading } from '@/engine/assessment/types';
+import { getExpectedPayments, hasRefusal } from '@/engine/assessment/verdict';
+import type { BenefitType } from '@/engine/benefits';
+import { evaluateProfile, type Evaluation } from '@/engine/evaluate';
+import { listOtherSupport } from '@/engine/other-support';
+import { describePayment } from '@/lib/text/result-rows';
+import { describeHeadline } from '@/lib/text/verdicts';
+import type { HouseholdRecord } from '@/services/households/types';
+import { useRules } from '@/services/rules/queries';
+
+function describeEntitlement(
+  type: BenefitType,
+  reading: Reading,
+  evaluation: Evaluation,
+  t: TFunction,
+): string | undefined {
+  if (type === 'medical' || type === 'education') return undefined;
+
+  const payment = getExpectedPayments(reading, evaluation.verdicts)[type];
+  if (payment > 0)
+    return t('compare.payment', {
+      payment: describePayment(payment, evaluation.assessment.unknowns.length > 0, t),
+    });
+
+  const { repairRate } = reading.housing;
+  return type === 'housing' && repairRate !== null ? t('compare.repairs', { rate: repairRate }) : undefined;
+}
+
+export function ProfileComparison({ record }: { record: HouseholdRecord }): ReactNode {
+  const { t } = useTranslation();
+  const { pack, today } = useRules();
+  const evaluation = evaluateProfile(record, pack, today);
+  const { assessment, verdicts } = evaluation;
+  return (
+    <>
+      <Notice tone="brand" title={describeHeadline(verdicts, t)} />
+      {assessment.unknowns.length > 0 && <ProvisionalCard citations={pack.rules} {...evaluation} />}
+      {verdicts.map((verdict) => (
+        <BenefitCard
+          key={verdict.type}
+          verdict={verdict}
+          readings={assessment.readings.map((reading) => ({
+            status: getBenefitStatus(reading, verdict.type),
+            carTestRuleId: assessment.readings.length > 1 ? reading.carTestRuleId : undefined,
+            entitlement: describeEntitlement(verdict.type, reading, evaluation, t),
+          }))}
+        />
+      ))}
+      {hasRefusal(verdicts) && <OtherSupportCard programmes={listOtherSupport(assessment, pack)} />}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/common/Notice';
+import { StackHeader } from '@/components/common/StackHeader';
+import { StepFlow } from '@/components/common/StepFlow';
+import { TextButton } from '@/components/common/TextButton';
+import { AssetsStep } from '@/components/editor/AssetsStep';
+import { DeleteProfileButton } from '@/components/editor/DeleteProfileButton';
+import { RelevantQuestionsProvider } from '@/components/editor/FollowUpQuestion';
+import { HouseholdStep } from '@/components/editor/HouseholdStep';
+import { IncomeStep } from '@/components/editor/IncomeStep';
+import { SituationStep } from '@/components/editor/SituationStep';
+import { useDraftAutosave } from '@/components/editor/use-draft-autosave';
+import { useProfileForm } from '@/components/editor/use-profile-form';
+import { VehiclesStep } from '@/components/editor/VehiclesStep';
+import { PROFILE_STEPS } from '@/engine/profile-form/steps';
+import type { ProfileDraft } from '@/services/drafts/types';
+import { useSaveProfile } from '@/services/households/mutations';
+import { useRules } from '@/services/rules/queries';
+
+interface Props {
+  title: string;
+  initialState: ProfileDraft;
+  onSaved: (profileId: string) => void;
+}
+
+const STEP_COMPONENTS = {
+  household: HouseholdStep,
+  income: IncomeStep,
+  assets: AssetsStep,
+  vehicles: VehiclesStep,
+  situation: SituationStep,
+};
+
+export function ProfileForm({ title, initialState, onSaved }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { pack } = useRules();
+  const { profileId } = initialState;
+  const { form, stepIndex, goToPreviousStep, goToNextStep, validateAllSteps } = useProfileForm(
+    initialState.formValues,
+    initialState.stepIndex,
+  );
+  const hasDraftFailed = useDraftAutosave(form, profileId, stepIndex);
+  const { mutate: saveProfile, isPending, isSuccess, isError } = useSaveProfile();
+
+  const { name } = PROFILE_STEPS[stepIndex];
+  const StepContent = STEP_COMPONENTS[name];
+  const isLastStep = stepIndex === PROFILE_STEPS.length - 1;
+  const isSaving = isPending || isSuccess;
+
+  function handleSave(): void {
+    const content = validateAllSteps();
+    if (content && !isSaving) saveProfile({ profileId, content, pack }, { onSuccess: onSaved });
+  }
+
+  return (
+    <>
+      <StackHeader
+        title={title}
+        accessory={
+          profileId !== null && !isLastStep && <TextButton label={t('action.save')} onPress={handleSave} />
+        }
+      />
+      <StepFlow
+        title={t(`editor.step.${name}`)}
+        stepIndex={stepIndex}
+        stepCount={PROFILE_STEPS.length}
+        submitLabel={t('action.save')}
+        isSubmitting={isSaving}
+        onPrevious={goToPreviousStep}
+        onNext={isLastStep ? handleSave : goToNextStep}
+      >
+        {isError && <Notice tone="danger" title={t('editor.saveFailed')} />}
+        {hasDraftFailed && !isError && <Notice isAlert tone="warning" title={t('draft.writeFailed')} />}
+        <FormProvider {...form}>
+          <RelevantQuestionsProvider>
+            <StepContent />
+          </RelevantQuestionsProvider>
+        </FormProvider>
+        {profileId !== null && (stepIndex === 0 || isLastStep) && (
+          <DeleteProfileButton profileId={profileId} />
+        )}
+      </StepFlow>
+    </>
+  );
+}

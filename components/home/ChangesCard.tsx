@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/common/Notice';
+import { TextButton } from '@/components/common/TextButton';
+import { getPackYear } from '@/engine/rules/lookup';
+import { selectPackText } from '@/lib/i18n';
+import { useRules } from '@/services/rules/queries';
+
+export function ChangesCard(): ReactNode {
+  const { t } = useTranslation();
+  const { pack } = useRules();
+  const [firstChange] = selectPackText(pack.changes, pack.changesEn, t);
+  return (
+    <Notice tone="brand" title={t('changes.title', { year: getPackYear(pack) })} message={firstChange}>
+      <TextButton
+        icon="arrow-forward-circle"
+        label={t('changes.open')}
+        onPress={() => router.navigate('/changes')}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { QueryFallback } from '@/components/common/QueryContent';
+import { Row } from '@/components/common/Row';
+import { TextButton } from '@/components/common/TextButton';
+import { Typography } from '@/components/common/Typography';
+import { CreateHouseholdPrompt } from '@/components/households/CreateHouseholdPrompt';
+import { HouseholdCard } from '@/components/households/HouseholdCard';
+import { HouseholdSearch, NoSearchResults } from '@/components/households/HouseholdSearch';
+import { RecalculateAllNotice } from '@/components/result/RecalculateAllNotice';
+import { HOME_HOUSEHOLD_COUNT } from '@/constants/config';
+import { openProfileEditor } from '@/lib/navigation';
+import { useActivateHousehold } from '@/services/households/mutations';
+import { useHouseholdCount, useHouseholdList } from '@/services/households/queries';
+import type { HouseholdRecord } from '@/services/households/types';
+
+/** The most urgent households, or the prompt to create the first one. */
+export function HouseholdSummaryList(): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const { data: count, error: countError } = useHouseholdCount();
+  const { data: records, error } = useHouseholdList(searchText, HOME_HOUSEHOLD_COUNT);
+  const activateHousehold = useActivateHousehold();
+
+  function handleSelect(record: HouseholdRecord): void {
+    activateHousehold(record);
+    router.navigate('/households/overview');
+  }
+
+  if (count === undefined || records === undefined) return <QueryFallback error={countError ?? error} />;
+
+  const isSearchable = count > HOME_HOUSEHOLD_COUNT;
+  if (!isSearchable && searchText !== '') setSearchText('');
+  if (count === 0) return <CreateHouseholdPrompt />;
+
+  return (
+    <>
+      <Row isSpread>
+        <Typography role="heading" aria-level={2} variant="section">
+          {t('households.title')}
+        </Typography>
+        <TextButton
+          icon="add-circle"
+          label={t('households.add')}
+          onPress={() => openProfileEditor(null, 'result')}
+        />
+      </Row>
+      {isSearchable && <HouseholdSearch value={searchText} onChange={setSearchText} />}
+      {records.map((record) => (
+        <HouseholdCard key={record.id} record={record} onSelect={handleSelect} />
+      ))}
+      {records.length === 0 && searchText !== '' && <NoSearchResults onClear={() => setSearchText('')} />}
+      {isSearchable && (
+        <Button
+          variant="secondary"
+          label={t('households.showAll', { total: count })}
+          onPress={() => router.navigate('/households')}
+        />
+      )}
+      <RecalculateAllNotice />
+    </>
+  );
+}

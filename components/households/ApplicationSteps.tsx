@@ -1,0 +1,62 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { MenuRow } from '@/components/common/MenuRow';
+import { Notice } from '@/components/common/Notice';
+import { DecisionDueNotice } from '@/components/visit/DecisionDueNotice';
+import { openProfileEditor } from '@/lib/navigation';
+import {
+  APPLICATION_STEPS,
+  getApplicationProgress,
+  type ApplicationStep,
+} from '@/services/households/progress';
+import type { HouseholdRecord } from '@/services/households/types';
+import { useRules } from '@/services/rules/queries';
+
+const STEP_ROUTES = {
+  result: '/results/current',
+  obligation: '/obligation',
+  documents: '/checklist',
+  visit: '/visit',
+} satisfies Record<string, Href>;
+
+/** The one next step, above the list of what is done. */
+export function ApplicationSteps({ record }: { record: HouseholdRecord }): ReactNode {
+  const { t } = useTranslation();
+  const { isDone, nextStep } = getApplicationProgress(record, useRules().pack);
+
+  function openStep(step: ApplicationStep): void {
+    if (step === 'figures') openProfileEditor(record.id, 'result');
+    else router.navigate(STEP_ROUTES[step]);
+  }
+
+  return (
+    <>
+      {nextStep && (
+        <Notice
+          tone="brand"
+          title={t('overview.nextStep', { step: t(`overview.step.${nextStep}.name`) })}
+          message={t(`overview.step.${nextStep}.help`)}
+        >
+          <Button label={t('overview.continue')} onPress={() => openStep(nextStep)} />
+        </Notice>
+      )}
+      {record.applicationDate && <DecisionDueNotice applicationDate={record.applicationDate} />}
+      <Card title={t('overview.steps')}>
+        {APPLICATION_STEPS.map((step) => (
+          <MenuRow
+            key={step}
+            icon={isDone[step] ? 'checkmark' : 'ellipse-outline'}
+            tone={isDone[step] ? 'success' : 'neutral'}
+            label={t(`overview.step.${step}.name`)}
+            caption={t(isDone[step] ? 'overview.done' : 'overview.notDone')}
+            onPress={() => openStep(step)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}

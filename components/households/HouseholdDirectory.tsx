@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+
+import { PagedList } from '@/components/common/PagedList';
+import { StackHeader } from '@/components/common/StackHeader';
+import { CreateHouseholdPrompt } from '@/components/households/CreateHouseholdPrompt';
+import { HouseholdCard } from '@/components/households/HouseholdCard';
+import { HouseholdSearch, NoSearchResults } from '@/components/households/HouseholdSearch';
+import { HOME_HOUSEHOLD_COUNT, LIST_PAGE_SIZE } from '@/constants/config';
+import { useActivateHousehold } from '@/services/households/mutations';
+import { useHouseholdCount, useHouseholdList } from '@/services/households/queries';
+import type { HouseholdRecord } from '@/services/households/types';
+
+interface Props {
+  title: string;
+  /** Called once the tapped household is the active one. */
+  onActivate: () => void;
+}
+
+/** Every household, the most urgent first. */
+export function HouseholdDirectory({ title, onActivate }: Props): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const query = useHouseholdList(searchText, LIST_PAGE_SIZE);
+  const { data: householdCount = 0 } = useHouseholdCount();
+  const activateHousehold = useActivateHousehold();
+
+  function handleSelect(record: HouseholdRecord): void {
+    activateHousehold(record);
+    onActivate();
+  }
+
+  return (
+    <>
+      <StackHeader title={title} />
+      <PagedList
+        query={query}
+        header={
+          householdCount > HOME_HOUSEHOLD_COUNT ? (
+            <HouseholdSearch value={searchText} onChange={setSearchText} />
+          ) : null
+        }
+        emptyState={
+          searchText ? <NoSearchResults onClear={() => setSearchText('')} /> : <CreateHouseholdPrompt />
+        }
+        renderItem={(record) => <HouseholdCard record={record} onSelect={handleSelect} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { InputBox } from '@/components/common/InputBox';
+import { MAX_LABEL_LENGTH } from '@/engine/input/label';
+
+interface Props {
+  value: string;
+  onChange: (searchText: string) => void;
+}
+
+export function HouseholdSearch({ value, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <InputBox
+      aria-label={t('households.search')}
+      placeholder={t('households.searchPlaceholder')}
+      inputMode="search"
+      returnKeyType="search"
+      maxLength={MAX_LABEL_LENGTH}
+      value={value}
+      onChangeText={onChange}
+    />
+  );
+}
+
+export function NoSearchResults({ onClear }: { onClear: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('households.noMatchTitle')}
+      message={t('households.noMatchMessage')}
+      action={{ label: t('households.clearSearch'), variant: 'secondary', onPress: onClear }}
+    />
+  );
+}

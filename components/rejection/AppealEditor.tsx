@@ -1,0 +1,84 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { ConfirmButton } from '@/components/common/ConfirmButton';
+import { Disclaimer } from '@/components/common/Disclaimer';
+import { Field } from '@/components/common/Field';
+import { InputBox } from '@/components/common/InputBox';
+import { Notice } from '@/components/common/Notice';
+import { PrintButton } from '@/components/common/PrintButton';
+import { AppealCountdown } from '@/components/rejection/AppealCountdown';
+import { buildAppealPage, buildAppealText } from '@/lib/print/appeal-draft';
+import { useSaveAppealText } from '@/services/rejections/mutations';
+import type { RejectionCase } from '@/services/rejections/types';
+
+export function AppealEditor({
+  rejectionCase,
+  label,
+}: {
+  rejectionCase: RejectionCase;
+  label: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const saveAppealText = useSaveAppealText();
+  const [editedText, setEditedText] = useState(rejectionCase.appealText);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const { id, review } = rejectionCase;
+  const text = editedText ?? buildAppealText(rejectionCase, review);
+
+  /** Null goes back to the generated text. */
+  function handleChange(appealText: string | null): void {
+    setEditedText(appealText);
+    saveAppealText({ id, appealText }).then(
+      () => setHasSaveFailed(false),
+      () => setHasSaveFailed(true),
+    );
+  }
+
+  return (
+    <>
+      {!review.verdict.mayQualify && (
+        <Notice
+          tone="warning"
+          title={t('appeal.officeLooksRight')}
+          message={t('appeal.officeLooksRightMessage')}
+        />
+      )}
+      <Card title={label}>
+        <Field label={t('appeal.text')} hint={t('appeal.textHint')}>
+          <InputBox
+            multiline
+            aria-label={t('appeal.text')}
+            value={text}
+            onChangeText={handleChange}
+            style={styles.input}
+          />
+        </Field>
+        {hasSaveFailed && (
+          <Notice isAlert tone="danger" title={t('storage.writeFailed')}>
+            <Button label={t('action.retry')} onPress={() => handleChange(editedText)} />
+          </Notice>
+        )}
+        <PrintButton page={buildAppealPage(text, rejectionCase)} />
+      </Card>
+      <AppealCountdown noticeDate={rejectionCase.noticeDate} />
+      {editedText !== null && (
+        <ConfirmButton
+          icon="refresh"
+          label={t('appeal.regenerate')}
+          message={t('appeal.regenerateMessage')}
+          confirmLabel={t('action.reset')}
+          onConfirm={() => handleChange(null)}
+        />
+      )}
+      <Disclaimer />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { height: 340, textAlignVertical: 'top' },
+});

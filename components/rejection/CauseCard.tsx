@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/common/Badge';
+import { Card } from '@/components/common/Card';
+import { Disclosure } from '@/components/common/Disclosure';
+import { FigureTable } from '@/components/common/FigureTable';
+import { Notice } from '@/components/common/Notice';
+import { NumberedList } from '@/components/common/NumberedList';
+import { Row } from '@/components/common/Row';
+import { Typography } from '@/components/common/Typography';
+import type { Finding } from '@/engine/rejection/types';
+import { selectCitations } from '@/engine/rules/lookup';
+import { explainCause, listAppealSteps } from '@/lib/text/causes';
+import { describeCitations } from '@/lib/text/common';
+import type { RejectionCase } from '@/services/rejections/types';
+import { useRules } from '@/services/rules/queries';
+
+interface Props {
+  cause: Finding;
+  rank: number;
+  rejectionCase: RejectionCase;
+}
+
+export function CauseCard({ cause, rank, rejectionCase: { review, noticeCategory } }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { pack } = useRules();
+  const { sentence, figures } = explainCause(cause, t);
+  const source = describeCitations(selectCitations(review.citations, cause.ruleIds), t);
+  const badges = (
+    <Row>
+      {cause.category === noticeCategory && <Badge tone="brand" icon="mail-open" label={t('cause.named')} />}
+      {cause.isDecisive && <Badge tone="warning" label={t('cause.decisive')} />}
+    </Row>
+  );
+  return (
+    <Card title={`${rank}. ${t(`cause.category.${cause.category}`)}`} accessory={badges}>
+      <Typography>{sentence}</Typography>
+      <FigureTable figures={figures} />
+      <Notice
+        tone="brand"
+        title={t('cause.fixTitle')}
+        message={t(`cause.fix.${cause.fixKey}`, pack.guidance)}
+      />
+      <Typography variant="caption">{t('rule.source', { source })}</Typography>
+      <Disclosure label={t('cause.appealSteps')}>
+        <NumberedList
+          items={[t(`cause.attach.${cause.category}`), ...listAppealSteps(review.verdict.type, pack, t)]}
+        />
+      </Disclosure>
+    </Card>
+  );
+}

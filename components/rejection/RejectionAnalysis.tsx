@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Choice } from '@/components/common/Choice';
+import { ConfirmButton } from '@/components/common/ConfirmButton';
+import { Disclaimer } from '@/components/common/Disclaimer';
+import { Notice } from '@/components/common/Notice';
+import { OutdatedRulesNotice } from '@/components/common/OutdatedRulesNotice';
+import { Typography } from '@/components/common/Typography';
+import { AppealCountdown } from '@/components/rejection/AppealCountdown';
+import { AppealStepsCard } from '@/components/rejection/AppealStepsCard';
+import { CauseCard } from '@/components/rejection/CauseCard';
+import { JudgementCard } from '@/components/rejection/JudgementCard';
+import { OtherSupportCard } from '@/components/result/OtherSupportCard';
+import { evaluateProfile } from '@/engine/evaluate';
+import { listOtherSupport } from '@/engine/other-support';
+import { recommendAction } from '@/engine/rejection/review';
+import { getRow } from '@/engine/rules/lookup';
+import { navigateBack } from '@/lib/navigation';
+import type { HouseholdRecord } from '@/services/households/types';
+import { useDeleteRejectionCase, useSaveCaseClosed } from '@/services/rejections/mutations';
+import type { RejectionCase } from '@/services/rejections/types';
+import { useRules } from '@/services/rules/queries';
+
+export function RejectionAnalysis({
+  rejectionCase,
+  record,
+}: {
+  rejectionCase: RejectionCase;
+  record: HouseholdRecord;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { pack, today } = useRules();
+  const { mutate: saveClosed } = useSaveCaseClosed();
+  const { mutate: deleteCase } = useDeleteRejectionCase(navigateBack);
+  const { id, review, closed } = rejectionCase;
+  const { assessment, verdicts } = evaluateProfile(record, pack, today);
+  const verdictToday = getRow(verdicts, 'type', review.verdict.type);
+  const recommendation = recommendAction(review.verdict, verdictToday);
+  const params = { caseId: id };
+
+  return (
+    <>
+      <Card>
+        <Typography variant="caption">{record.label}</Typography>
+        <Typography role="heading" aria-level={2} variant="title">
+          {t(`recommendation.${recommendation}.title`)}
+        </Typography>
+        <Typography>{t(`recommendation.${recommendation}.reason`)}</Typography>
+      </Card>
+      <AppealCountdown noticeDate={rejectionCase.noticeDate} />
+      <Button
+        variant={review.verdict.mayQualify ? 'primary' : 'secondary'}
+        icon="create-outline"
+        label={t('appeal.openDraft')}
+        onPress={() => router.navigate({ pathname: '/rejections/[caseId]/appeal', params })}
+      />
+      <OutdatedRulesNotice />
+      {rejectionCase.stale && (
+        <Notice tone="warning" title={t('rejection.staleTitle')} message={t('rejection.staleMessage')} />
+      )}
+      {review.assessment.unknowns.length > 0 && (
+        <Notice tone="warning" title={t('provisional.title')} message={t('provisional.omitted')} />
+      )}
+      <JudgementCard title={t('rejection.atDecision')} {...review} />
+      <JudgementCard
+        title={t('rejection.today')}
+        assessment={assessment}
+        verdict={verdictToday}
+        citations={pack.rules}
+      />
+      <Typography role="heading" aria-level={2} variant="title">
+        {t('cause.title')}
+      </Typography>
+      {!review.causes.some(({ isSupported }) => isSupported) && (
+        <Notice tone="brand" title={t('cause.noneTitle')} message={t('cause.noneMessage')} />
+      )}
+      {review.causes.map((cause, index) => (
+        <CauseCard key={index} cause={cause} rank={index + 1} rejectionCase={rejectionCase} />
+      ))}
+      <AppealStepsCard benefit={review.verdict.type} />
+      <OtherSupportCard programmes={verdictToday.mayQualify ? [] : listOtherSupport(assessment, pack)} />
+      <Choice
+        role="checkbox"
+        label={t('rejection.closed')}
+        description={t('rejection.closedHint')}
+        isChecked={closed}
+        onPress={() => saveClosed({ id, closed: !closed })}
+      />
+      <Button
+        variant="secondary"
+        icon="refresh"
+        label={t('rejection.analyseAgain')}
+        onPress={() => router.navigate({ pathname: '/rejections/[caseId]/edit', params })}
+      />
+      <ConfirmButton
+        label={t('rejection.delete')}
+        message={t('rejection.deleteMessage')}
+        onConfirm={() => deleteCase(id)}
+      />
+      <Disclaimer />
+    </>
+  );
+}

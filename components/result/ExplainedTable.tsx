@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { RuleSheet } from '@/components/common/RuleSheet';
+import { Touchable } from '@/components/common/Touchable';
+import { Typography } from '@/components/common/Typography';
+import { colors, spacing } from '@/constants/theme';
+import { selectCitations } from '@/engine/rules/lookup';
+import type { Citation } from '@/engine/rules/schema';
+import type { ExplainedFigure } from '@/lib/text/result-rows';
+
+function ExplainedRow({ row, citations }: { row: ExplainedFigure; citations: Citation[] }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { label, caption, value, explanation, isTotal } = row;
+  return (
+    <>
+      <Touchable
+        aria-label={`${caption ? `${label}, ${caption}` : label}: ${value}`}
+        accessibilityHint={t('rule.openHint')}
+        onPress={() => setIsOpen(true)}
+        style={[styles.row, isTotal && styles.totalRow]}
+      >
+        <View style={styles.text}>
+          <View style={styles.label}>
+            <Typography isBold={isTotal} color={isTotal ? 'text' : 'secondary'}>
+              {label}
+            </Typography>
+            {caption !== undefined && <Typography variant="caption">{caption}</Typography>}
+          </View>
+          <Typography
+            variant={isTotal ? 'section' : 'body'}
+            isBold
+            color={isTotal ? 'brand' : 'text'}
+            style={styles.value}
+          >
+            {value}
+          </Typography>
+        </View>
+        <Icon name="chevron-forward" size={18} />
+      </Touchable>
+      {isOpen && (
+        <RuleSheet
+          title={label}
+          explanation={{
+            ...explanation,
+            figures: [...explanation.figures, { label: t('explain.outcome'), value }],
+          }}
+          citations={selectCitations(citations, row.ruleIds)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A table in which each row opens its rule. */
+export function ExplainedTable({
+  rows,
+  citations,
+}: {
+  rows: ExplainedFigure[];
+  citations: Citation[];
+}): ReactNode {
+  return (
+    <View>
+      {rows.map((row) => (
+        <ExplainedRow key={row.label} row={row} citations={citations} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.page,
+  },
+  totalRow: { borderTopColor: colors.outline },
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  label: { maxWidth: '100%' },
+  value: { flexGrow: 1, textAlign: 'right' },
+});

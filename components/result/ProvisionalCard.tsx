@@ -1,0 +1,40 @@
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { FigureTable } from '@/components/common/FigureTable';
+import { Notice } from '@/components/common/Notice';
+import { Typography } from '@/components/common/Typography';
+import { ReadingLabel } from '@/components/result/ReadingLabel';
+import type { ResultProps } from '@/components/result/types';
+import { describeAmountRef } from '@/lib/text/household';
+import { listRangeFigures } from '@/lib/text/verdicts';
+import { useRules } from '@/services/rules/queries';
+
+/** Says what holds despite the unknown amounts, and where to find each of them. */
+export function ProvisionalCard({ assessment: { readings, unknowns }, citations }: ResultProps): ReactNode {
+  const { t } = useTranslation();
+  const { guidance } = useRules().pack;
+  const names = unknowns.map((ref) => describeAmountRef(ref, t));
+  return (
+    <Card title={t('provisional.title')}>
+      <Typography>
+        {t(names.length === 1 ? 'provisional.single' : 'provisional.several', { names: names.join(', ') })}
+      </Typography>
+      {readings.map(({ carTestRuleId, benefitStatuses }) => (
+        <Fragment key={carTestRuleId}>
+          {readings.length > 1 && <ReadingLabel ruleId={carTestRuleId} citations={citations} />}
+          <FigureTable figures={listRangeFigures(benefitStatuses, t)} />
+        </Fragment>
+      ))}
+      {[...new Set(unknowns.map(({ field }) => field))].map((field) => (
+        <Notice
+          key={field}
+          tone="brand"
+          title={t('provisional.whereToFind', { name: t(`field.${field}.name`) })}
+          message={t(`field.${field}.hint`, guidance)}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Typography } from '@/components/common/Typography';
+import { selectCitations } from '@/engine/rules/lookup';
+import type { CarTestRuleId } from '@/engine/rules/rule-ids';
+import type { Citation } from '@/engine/rules/schema';
+import { describeCitations } from '@/lib/text/common';
+
+interface Props {
+  ruleId: CarTestRuleId;
+  citations: Citation[];
+  isOnDark?: boolean;
+}
+
+/** Names one of two car tests, with its source. */
+export function ReadingLabel({ ruleId, citations, isOnDark }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible>
+      <Typography isBold color={isOnDark ? 'inverse' : 'brandDark'}>
+        {t(`carTest.name.${ruleId}`)}
+      </Typography>
+      <Typography variant="caption" color={isOnDark ? 'inverseSecondary' : 'secondary'}>
+        {describeCitations(selectCitations(citations, [ruleId]), t)}
+      </Typography>
+    </View>
+  );
+}

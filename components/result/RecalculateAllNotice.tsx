@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { useRecalculateOutdatedResults } from '@/services/results/mutations';
+import { useOutdatedHouseholdCount } from '@/services/results/queries';
+import { useRules } from '@/services/rules/queries';
+
+/** Shown while some household's latest saved result is stale or from older standards. */
+export function RecalculateAllNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { pack } = useRules();
+  const showToast = useShowToast();
+  const { data: outdatedCount } = useOutdatedHouseholdCount();
+  const { mutate: recalculate, isPending } = useRecalculateOutdatedResults();
+  if (!outdatedCount) return null;
+
+  const handlePress = (): void =>
+    recalculate(pack, { onSuccess: (count) => showToast(t('saved.recalculated', { count })) });
+  return (
+    <Notice tone="warning" title={t('saved.outdatedCount', { count: outdatedCount })}>
+      <Button
+        icon="refresh"
+        label={t(outdatedCount === 1 ? 'saved.recalculate' : 'saved.recalculateAll')}
+        isBusy={isPending}
+        onPress={handlePress}
+      />
+    </Notice>
+  );
+}

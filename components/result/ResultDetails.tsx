@@ -1,0 +1,73 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Disclaimer } from '@/components/common/Disclaimer';
+import { GlossaryLinks } from '@/components/common/GlossaryLinks';
+import { OutdatedRulesNotice } from '@/components/common/OutdatedRulesNotice';
+import { EditProfileButton } from '@/components/households/EditProfileButton';
+import { HeadlineCard } from '@/components/result/HeadlineCard';
+import { ObligationSummary } from '@/components/result/ObligationSummary';
+import { OtherSupportCard } from '@/components/result/OtherSupportCard';
+import { ProvisionalCard } from '@/components/result/ProvisionalCard';
+import { ReadingCard } from '@/components/result/ReadingCard';
+import type { ResultProps } from '@/components/result/types';
+import { hasRefusal, judgeBenefits } from '@/engine/assessment/verdict';
+import { getCircumstances } from '@/engine/evaluate';
+import { listOtherSupport } from '@/engine/other-support';
+import { useActivateHousehold } from '@/services/households/mutations';
+import type { HouseholdRecord } from '@/services/households/types';
+import { useRules } from '@/services/rules/queries';
+
+interface Props extends Omit<ResultProps, 'verdicts'> {
+  record: HouseholdRecord;
+  /** Shown first among the actions. */
+  mainAction?: ReactNode;
+  /** Shown after the actions. */
+  children: ReactNode;
+}
+
+/** The body of both the current and a saved result. */
+export function ResultDetails({ record, assessment, citations, mainAction, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { pack, today } = useRules();
+  const activateHousehold = useActivateHousehold();
+  const verdicts = judgeBenefits(assessment.readings, getCircumstances(record, pack, today));
+  const result = { assessment, verdicts, citations };
+
+  function openTool(route: Href): void {
+    activateHousehold(record);
+    router.navigate(route);
+  }
+
+  return (
+    <>
+      <HeadlineCard label={record.label} {...result} />
+      <OutdatedRulesNotice />
+      {assessment.unknowns.length > 0 && <ProvisionalCard {...result} />}
+      <ObligationSummary verdicts={verdicts} onOpenCheck={() => openTool('/obligation')} />
+      {assessment.readings.map((reading) => (
+        <ReadingCard key={reading.carTestRuleId} reading={reading} {...result} />
+      ))}
+      <GlossaryLinks terms={['recognizedIncome', 'threshold', 'basicDeduction']} />
+      {mainAction}
+      <Button
+        variant="secondary"
+        icon="stats-chart-outline"
+        label={t('result.compare')}
+        onPress={() => openTool('/compare')}
+      />
+      <Button
+        variant="secondary"
+        icon="document-text-outline"
+        label={t('result.checkDocuments')}
+        onPress={() => openTool('/checklist')}
+      />
+      <EditProfileButton profileId={record.id} />
+      {hasRefusal(verdicts) && <OtherSupportCard programmes={listOtherSupport(assessment, pack)} />}
+      {children}
+      <Disclaimer />
+    </>
+  );
+}

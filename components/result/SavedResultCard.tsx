@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordCard } from '@/components/common/RecordCard';
+import { listFreshnessBadges } from '@/components/result/freshness-badges';
+import { describeTimestamp } from '@/lib/text/common';
+import { describeResultAmount } from '@/lib/text/result-rows';
+import type { SavedResult } from '@/services/results/types';
+import { useRules } from '@/services/rules/queries';
+
+export function SavedResultCard({ result }: { result: SavedResult }): ReactNode {
+  const { t } = useTranslation();
+  const { pack } = useRules();
+  const { readings, unknowns } = result.assessment;
+  const incomes = readings.map(({ recognizedIncome }) =>
+    describeResultAmount(recognizedIncome, unknowns.length > 0, t),
+  );
+  return (
+    <RecordCard
+      title={result.label}
+      captions={[
+        describeTimestamp(result.createdAt, t),
+        `${t('result.recognizedIncome')} ${incomes.join(t('format.or'))}`,
+      ]}
+      badges={listFreshnessBadges(result, pack, t)}
+      onPress={() => router.navigate({ pathname: '/results/[resultId]', params: { resultId: result.id } })}
+    />
+  );
+}

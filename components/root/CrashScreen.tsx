@@ -1,0 +1,33 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { ScreenBody } from '@/components/common/ScreenBody';
+import { TabHeader } from '@/components/common/TabHeader';
+import { AppFrame } from '@/components/root/AppFrame';
+import { navigateHome } from '@/lib/navigation';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+
+  function handleRestart(): void {
+    navigateHome();
+    void retry();
+  }
+
+  return (
+    <AppFrame>
+      <TabHeader />
+      <ScreenBody>
+        <EmptyState
+          icon="construct-outline"
+          tone="warning"
+          title={t('crash.title')}
+          message={t('crash.message')}
+          action={{ label: t('action.goHome'), onPress: handleRestart }}
+        />
+      </ScreenBody>
+    </AppFrame>
+  );
+}

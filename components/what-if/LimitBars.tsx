@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '@/components/common/Row';
+import { Typography } from '@/components/common/Typography';
+import { colors, radii, spacing } from '@/constants/theme';
+import type { BenefitLimit } from '@/engine/what-if';
+import { listRangeFigures } from '@/lib/text/verdicts';
+
+/** One bar for each benefit on the chart's wage axis, which ends where the benefit does. */
+export function LimitBars({ limits, maxWage }: { limits: BenefitLimit[]; maxWage: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="list" style={styles.list}>
+      {listRangeFigures(limits, t).map(({ label, value }, index) => {
+        const { range } = limits[index];
+        const limit = range.kind === 'atMost' ? range.amount : 0;
+        return (
+          <View key={label} accessible role="listitem" aria-label={`${label}: ${value}`}>
+            <View style={styles.track}>
+              <View style={[styles.fill, { width: `${Math.min(1, limit / maxWage) * 100}%` }]} />
+            </View>
+            <Row isSpread>
+              <Typography color="secondary">{label}</Typography>
+              <Typography isBold>{value}</Typography>
+            </Row>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  track: { height: 6, marginBottom: spacing.xs, backgroundColor: colors.line, borderRadius: radii.pill },
+  fill: { flex: 1, backgroundColor: colors.success, borderRadius: radii.pill },
+});

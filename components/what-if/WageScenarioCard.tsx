@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Typography } from '@/components/common/Typography';
+import { LimitBars } from '@/components/what-if/LimitBars';
+import { WageChart } from '@/components/what-if/WageChart';
+import { calculateWagePoints, listLimitAmounts, type WhatIfReading } from '@/engine/what-if';
+import { describeBenefits } from '@/lib/text/common';
+
+interface Props {
+  reading: WhatIfReading;
+  /** Names the car test when there are two. */
+  label: ReactNode;
+  wage: number;
+  onSelectWage: (wage: number) => void;
+}
+
+export function WageScenarioCard({ reading, label, wage, onSelectWage }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { scenario, curve, wageLimits } = reading;
+  const [point] = calculateWagePoints(scenario, [wage]);
+  const keptBenefits = point.benefitStatuses
+    .filter(({ status }) => status === 'eligible')
+    .map(({ type }) => type);
+  return (
+    <Card title={t('whatIf.chartTitle')}>
+      {label}
+      <View accessible aria-live="polite">
+        <Typography variant="amount">{t('format.won', { amount: point.total })}</Typography>
+        <Typography>
+          {t('whatIf.composition', {
+            wage,
+            livelihood: point.livelihoodPayment,
+            housing: point.housingPayment,
+          })}
+        </Typography>
+        <Typography color="secondary">
+          {keptBenefits.length > 0
+            ? t('whatIf.kept', { benefits: describeBenefits(keptBenefits, t) })
+            : t('whatIf.noneKept')}
+        </Typography>
+      </View>
+      <WageChart
+        curve={curve}
+        limitAmounts={listLimitAmounts(wageLimits)}
+        selectedPoint={point}
+        onSelect={onSelectWage}
+      />
+      <Typography variant="caption">{t('whatIf.legend')}</Typography>
+      <Typography role="heading" aria-level={3} isBold>
+        {t('whatIf.wageLimits')}
+      </Typography>
+      <LimitBars limits={wageLimits} maxWage={curve[curve.length - 1].wage} />
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import '@expo/metro-runtime';
+
+import { createDatabase } from '@/api/database/database';
+import { MirisemApp } from '@/components/root/MirisemApp';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { useState, type ReactNode } from 'react';
+
+import { DevToolbar } from '@/dev/DevToolbar';
+import { loadSampleHouseholds } from '@/dev/sample-households';
+import { createFakeClock, createFakeFetcher, type StandInOptions } from '@/dev/stand-ins';
+
+const database = createDatabase(() => openDatabaseAsync('mirisem-dev.db'));
+
+function DevApp(): ReactNode {
+  const [options, setOptions] = useState<StandInOptions>({ today: null, serverResponse: 'samePack' });
+  // Samples are written behind the app's query cache, so loading them mounts the app again.
+  const [mountCount, setMountCount] = useState(0);
+  const getCurrentTime = createFakeClock(options.today);
+  const fetchRulesPack = createFakeFetcher(options.serverResponse, getCurrentTime);
+
+  async function handleLoadSamples(householdCount: number): Promise<void> {
+    await loadSampleHouseholds(database, { householdCount, resultsPerHousehold: 1, now: getCurrentTime() });
+    setMountCount(mountCount + 1);
+  }
+
+  return (
+    <>
+      <MirisemApp
+        key={mountCount}
+        dependencies={{ database, keyValueStore: AsyncStorage, getCurrentTime, fetchRulesPack }}
+      />
+      <DevToolbar options={options} onChange={setOptions} onLoadSamples={handleLoadSamples} />
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,45 @@
+// @ts-check
+const { mkdirSync, writeFileSync } = require('node:fs');
+const { join } = require('node:path');
+
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+
+const RESOURCE_NAME = 'data_extraction_rules';
+
+const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
+  .map((domain) => `    <exclude domain="${domain}" path="." />`)
+  .join('\n');
+
+const RULES_XML = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+${EXCLUSIONS}
+  </cloud-backup>
+  <device-transfer>
+${EXCLUSIONS}
+  </device-transfer>
+</data-extraction-rules>
+`;
+
+/**
+ * From Android 12, `allowBackup="false"` no longer stops device-to-device transfer.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+module.exports = function withAndroidBackupExclusion(config) {
+  const configWithRulesFile = withDangerousMod(config, [
+    'android',
+    (modConfig) => {
+      const directory = join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      mkdirSync(directory, { recursive: true });
+      writeFileSync(join(directory, `${RESOURCE_NAME}.xml`), RULES_XML);
+      return modConfig;
+    },
+  ]);
+  return withAndroidManifest(configWithRulesFile, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$['android:dataExtractionRules'] = `@xml/${RESOURCE_NAME}`;
+    application.$['android:fullBackupContent'] = 'false';
+    return modConfig;
+  });
+};
