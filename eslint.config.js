@@ -15,7 +15,7 @@ const FORBIDDEN_DIRECTORIES = {
 const PARENT_IMPORT = { group: ['../*'], message: 'Import from the project root with @/.' };
 
 module.exports = defineConfig([
-  { ignores: ['dist/', '**/.expo/', 'android/', 'ios/', 'test-results/', 'expo-env.d.ts'] },
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/', 'expo-env.d.ts'] },
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,10 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const createMetroConfig = require('./create-metro-config');
 
-const appConfig = require('../metro.config');
-
-const config = getDefaultConfig(__dirname);
-
-config.watchFolders = [appConfig.projectRoot];
-config.resolver.assetExts = appConfig.resolver.assetExts;
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

@@ -1,6 +1,6 @@
 import { assessProperty } from '@/engine/assessment/property';
 import { findQualifyingRange } from '@/engine/assessment/qualifying-range';
-import { calculateReading, listRuleContexts } from '@/engine/assessment/reading';
+import { calculateReading, getBenefitStatus, listRuleContexts } from '@/engine/assessment/reading';
 import type { BenefitStatus, QualifyingRange, RuleContext } from '@/engine/assessment/types';
 import { BENEFIT_TYPES, type BenefitType } from '@/engine/benefits';
 import type { IsoDate } from '@/engine/calendar';
@@ -37,6 +37,8 @@ export interface WhatIfReading {
   scenario: WageScenario;
   wageLimits: BenefitLimit[];
   savingsLimits: BenefitLimit[];
+  /** Set when the profile does not say whether anyone can work, and the answer would change a limit. */
+  noWorkSavingsLimits: BenefitLimit[] | null;
   curve: WagePoint[];
 }
 
@@ -48,6 +50,22 @@ const CURVE_HEADROOM = 1.15;
 
 function findBenefitLimits(household: Household, ref: AmountRef, context: RuleContext): BenefitLimit[] {
   return BENEFIT_TYPES.map((type) => ({ type, range: findQualifyingRange(household, ref, type, context) }));
+}
+
+function findNoWorkSavingsLimits(
+  household: Household,
+  savingsLimits: BenefitLimit[],
+  context: RuleContext,
+): BenefitLimit[] | null {
+  if (household.nobodyCanWork !== null) return null;
+
+  const noWorkHousehold = { ...household, nobodyCanWork: true };
+  const passesOverLimit = savingsLimits.some(({ type, range }) => {
+    if (range.kind !== 'atMost') return false;
+    const reading = calculateReading({ ...noWorkHousehold, financial: range.amount + 1 }, context);
+    return getBenefitStatus(reading, type).status === 'eligible';
+  });
+  return passesOverLimit ? findBenefitLimits(noWorkHousehold, { field: 'financial' }, context) : null;
 }
 
 export function listLimitAmounts(limits: BenefitLimit[]): number[] {
@@ -105,7 +123,14 @@ export function exploreWhatIf(
     const scenario = { household, earnerIndex, context, isLivelihoodBlocked };
     const wageLimits = findBenefitLimits(household, { field: 'earned', index: earnerIndex }, context);
     const savingsLimits = findBenefitLimits(household, { field: 'financial' }, context);
-    return { scenario, wageLimits, savingsLimits, curve: calculateWageCurve(scenario, wageLimits) };
+    const noWorkSavingsLimits = findNoWorkSavingsLimits(household, savingsLimits, context);
+    return {
+      scenario,
+      wageLimits,
+      savingsLimits,
+      noWorkSavingsLimits,
+      curve: calculateWageCurve(scenario, wageLimits),
+    };
   });
   const serializeLimits = (reading: WhatIfReading): string =>
     JSON.stringify([reading.wageLimits, reading.savingsLimits]);

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { TOOLS, type ToolName } from '@/constants/tools';
+
 export function navigateHome(): void {
   router.dismissTo('/');
 }
@@ -16,4 +18,10 @@ export function openProfileEditor(profileId: string | null, afterSave: 'result' 
     pathname: '/households/edit',
     params: profileId ? { profileId, afterSave } : { afterSave },
   });
+}
+
+/** The overview leads to every other tool, so opening it unwinds the stack instead of growing it. */
+export function openTool(name: ToolName): void {
+  if (name === 'overview') router.dismissTo(TOOLS[name].route);
+  else router.navigate(TOOLS[name].route);
 }

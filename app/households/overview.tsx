@@ -18,13 +18,14 @@ export default function OverviewScreen(): ReactNode {
     <HouseholdScreen title={t('tool.overview.title')}>
       {(record) => (
         <>
-          <HeadlineCard
-            label={record.label}
-            citations={pack.rules}
-            {...evaluateProfile(record, pack, today)}
-          />
           <RejectionCaseList profileId={record.id} />
-          <ApplicationSteps record={record} />
+          <ApplicationSteps record={record}>
+            <HeadlineCard
+              label={record.label}
+              citations={pack.rules}
+              {...evaluateProfile(record, pack, today)}
+            />
+          </ApplicationSteps>
           <ToolMenu names={['counterSheet', 'compare', 'whatIf', 'rejection']} />
           <EditProfileButton profileId={record.id} />
           <Disclaimer />

@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Typography } from '@/components/common/Typography';
-import { colors, fonts, fontSizes, radii, sizes, spacing } from '@/constants/theme';
+import { colors, fonts, fontSizes, LINE_HEIGHT_RATIO, radii, sizes, spacing } from '@/constants/theme';
 import { useTextScale } from '@/hooks/use-text-scale';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'onBlur'> {
@@ -31,7 +31,12 @@ export function InputBox({ unit, isInvalid, onBlur, style, ...inputProps }: Inpu
         returnKeyType={inputProps.multiline ? undefined : 'done'}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, { fontSize }, style]}
+        style={[
+          styles.input,
+          { fontSize },
+          inputProps.multiline && { lineHeight: fontSize * LINE_HEIGHT_RATIO },
+          style,
+        ]}
         {...inputProps}
       />
       {unit !== undefined && (

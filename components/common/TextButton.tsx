@@ -28,5 +28,11 @@ export function TextButton({ label, spokenLabel, icon, onPress }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingRight: spacing.sm,
+    maxWidth: '100%',
+  },
 });

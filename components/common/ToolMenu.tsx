@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { MenuRow } from '@/components/common/MenuRow';
 import { TOOLS, type ToolName } from '@/constants/tools';
+import { openTool } from '@/lib/navigation';
 
 export function ToolMenu({ names }: { names: ToolName[] }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function ToolMenu({ names }: { names: ToolName[] }): ReactNode {
           tone={TOOLS[name].tone}
           label={t(`tool.${name}.title`)}
           caption={t(`tool.${name}.caption`)}
-          onPress={() => router.navigate(TOOLS[name].route)}
+          onPress={() => openTool(name)}
         />
       ))}
     </Card>

@@ -28,7 +28,7 @@ export function BenefitCard({
   readings: BenefitReading[];
 }): ReactNode {
   const { t } = useTranslation();
-  const { guidance, rules } = useRules().pack;
+  const { guidance } = useRules().pack;
   const { type, income, obligation, lacksPupil } = verdict;
   return (
     <Card
@@ -38,12 +38,10 @@ export function BenefitCard({
       {readings.map(({ status, carTestRuleId, entitlement }, index) => (
         <Fragment key={index}>
           {carTestRuleId && (
-            <>
-              <ReadingLabel ruleId={carTestRuleId} citations={rules} />
-              <Row>
-                <VerdictBadge verdict={getReadingVerdict(status)} isRuledOut={!verdict.mayQualify} />
-              </Row>
-            </>
+            <Row isSpread>
+              <ReadingLabel ruleId={carTestRuleId} />
+              <VerdictBadge verdict={getReadingVerdict(status)} isRuledOut={!verdict.mayQualify} />
+            </Row>
           )}
           <MarginBar status={status} />
           {entitlement !== undefined && <IconText icon="wallet" tone="success" text={entitlement} />}

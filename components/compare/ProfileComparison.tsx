@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CarTestsCard } from '@/components/changes/CarTestsCard';
 import { Notice } from '@/components/common/Notice';
 import { BenefitCard } from '@/components/compare/BenefitCard';
 import { OtherSupportCard } from '@/components/result/OtherSupportCard';
@@ -44,6 +45,7 @@ export function ProfileComparison({ record }: { record: HouseholdRecord }): Reac
     <>
       <Notice tone="brand" title={describeHeadline(verdicts, t)} />
       {assessment.unknowns.length > 0 && <ProvisionalCard citations={pack.rules} {...evaluation} />}
+      {assessment.readings.length > 1 && <CarTestsCard />}
       {verdicts.map((verdict) => (
         <BenefitCard
           key={verdict.type}

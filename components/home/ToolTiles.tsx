@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { Typography } from '@/components/common/Typography';
 import { spacing } from '@/constants/theme';
 import { TOOLS, type ToolName } from '@/constants/tools';
 import { useIsLargeText } from '@/hooks/use-text-scale';
+import { openTool } from '@/lib/navigation';
 
 const TILE_NAMES: ToolName[] = ['calculator', 'obligation', 'compare', 'checklist', 'rejection', 'whatIf'];
 
@@ -21,7 +21,7 @@ export function ToolTiles(): ReactNode {
       {TILE_NAMES.map((name) => (
         <Touchable
           key={name}
-          onPress={() => router.navigate(TOOLS[name].route)}
+          onPress={() => openTool(name)}
           style={[cardStyle, styles.tile, isLargeText && styles.fullWidthTile]}
         >
           <IconDisc icon={TOOLS[name].icon} tone={TOOLS[name].tone} size="medium" />

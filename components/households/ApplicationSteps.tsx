@@ -23,8 +23,14 @@ const STEP_ROUTES = {
   visit: '/visit',
 } satisfies Record<string, Href>;
 
-/** The one next step, above the list of what is done. */
-export function ApplicationSteps({ record }: { record: HouseholdRecord }): ReactNode {
+interface Props {
+  record: HouseholdRecord;
+  /** Shown between the next step and the list of steps. */
+  children: ReactNode;
+}
+
+/** The one next step, and the list of what is done. */
+export function ApplicationSteps({ record, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { isDone, nextStep } = getApplicationProgress(record, useRules().pack);
 
@@ -45,6 +51,7 @@ export function ApplicationSteps({ record }: { record: HouseholdRecord }): React
         </Notice>
       )}
       {record.applicationDate && <DecisionDueNotice applicationDate={record.applicationDate} />}
+      {children}
       <Card title={t('overview.steps')}>
         {APPLICATION_STEPS.map((step) => (
           <MenuRow

@@ -9,6 +9,7 @@ import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { Disclaimer } from '@/components/common/Disclaimer';
 import { Notice } from '@/components/common/Notice';
 import { OutdatedRulesNotice } from '@/components/common/OutdatedRulesNotice';
+import { PageTitle } from '@/components/common/PageTitle';
 import { Typography } from '@/components/common/Typography';
 import { AppealCountdown } from '@/components/rejection/AppealCountdown';
 import { AppealStepsCard } from '@/components/rejection/AppealStepsCard';
@@ -17,7 +18,7 @@ import { JudgementCard } from '@/components/rejection/JudgementCard';
 import { OtherSupportCard } from '@/components/result/OtherSupportCard';
 import { evaluateProfile } from '@/engine/evaluate';
 import { listOtherSupport } from '@/engine/other-support';
-import { recommendAction } from '@/engine/rejection/review';
+import { isSameJudgement, recommendAction } from '@/engine/rejection/review';
 import { getRow } from '@/engine/rules/lookup';
 import { navigateBack } from '@/lib/navigation';
 import type { HouseholdRecord } from '@/services/households/types';
@@ -40,15 +41,14 @@ export function RejectionAnalysis({
   const { assessment, verdicts } = evaluateProfile(record, pack, today);
   const verdictToday = getRow(verdicts, 'type', review.verdict.type);
   const recommendation = recommendAction(review.verdict, verdictToday);
+  const isUnchanged = isSameJudgement(review, { assessment, verdict: verdictToday });
   const params = { caseId: id };
 
   return (
     <>
       <Card>
         <Typography variant="caption">{record.label}</Typography>
-        <Typography role="heading" aria-level={2} variant="title">
-          {t(`recommendation.${recommendation}.title`)}
-        </Typography>
+        <PageTitle>{t(`recommendation.${recommendation}.title`)}</PageTitle>
         <Typography>{t(`recommendation.${recommendation}.reason`)}</Typography>
       </Card>
       <AppealCountdown noticeDate={rejectionCase.noticeDate} />
@@ -65,16 +65,19 @@ export function RejectionAnalysis({
       {review.assessment.unknowns.length > 0 && (
         <Notice tone="warning" title={t('provisional.title')} message={t('provisional.omitted')} />
       )}
-      <JudgementCard title={t('rejection.atDecision')} {...review} />
-      <JudgementCard
-        title={t('rejection.today')}
-        assessment={assessment}
-        verdict={verdictToday}
-        citations={pack.rules}
-      />
-      <Typography role="heading" aria-level={2} variant="title">
-        {t('cause.title')}
-      </Typography>
+      <JudgementCard title={t(isUnchanged ? 'rejection.thenAndToday' : 'rejection.atDecision')} {...review} />
+      {!isUnchanged && (
+        <JudgementCard
+          title={t('rejection.today')}
+          assessment={assessment}
+          verdict={verdictToday}
+          citations={pack.rules}
+        />
+      )}
+      <PageTitle>{t('cause.title')}</PageTitle>
+      {review.assessment.readings.length > 1 && (
+        <Typography color="secondary">{t('cause.twoReadings')}</Typography>
+      )}
       {!review.causes.some(({ isSupported }) => isSupported) && (
         <Notice tone="brand" title={t('cause.noneTitle')} message={t('cause.noneMessage')} />
       )}

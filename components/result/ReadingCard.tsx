@@ -30,7 +30,7 @@ export function ReadingCard({
       title={t('result.breakdown')}
       accessory={<Typography variant="caption">{t('result.tapHint')}</Typography>}
     >
-      {readings.length > 1 && <ReadingLabel ruleId={reading.carTestRuleId} citations={citations} />}
+      {readings.length > 1 && <ReadingLabel ruleId={reading.carTestRuleId} />}
       <ExplainedTable rows={listBreakdownRows(reading, unknowns, t)} citations={citations} />
       <Row isSpread>
         <Typography role="heading" aria-level={3} isBold>

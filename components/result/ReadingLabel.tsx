@@ -10,7 +10,8 @@ import { describeCitations } from '@/lib/text/common';
 
 interface Props {
   ruleId: CarTestRuleId;
-  citations: Citation[];
+  /** Left out where the same screen has already given the source. */
+  citations?: Citation[];
   isOnDark?: boolean;
 }
 
@@ -22,9 +23,11 @@ export function ReadingLabel({ ruleId, citations, isOnDark }: Props): ReactNode 
       <Typography isBold color={isOnDark ? 'inverse' : 'brandDark'}>
         {t(`carTest.name.${ruleId}`)}
       </Typography>
-      <Typography variant="caption" color={isOnDark ? 'inverseSecondary' : 'secondary'}>
-        {describeCitations(selectCitations(citations, [ruleId]), t)}
-      </Typography>
+      {citations && (
+        <Typography variant="caption" color={isOnDark ? 'inverseSecondary' : 'secondary'}>
+          {describeCitations(selectCitations(citations, [ruleId]), t)}
+        </Typography>
+      )}
     </View>
   );
 }

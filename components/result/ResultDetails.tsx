@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,9 +12,11 @@ import { OtherSupportCard } from '@/components/result/OtherSupportCard';
 import { ProvisionalCard } from '@/components/result/ProvisionalCard';
 import { ReadingCard } from '@/components/result/ReadingCard';
 import type { ResultProps } from '@/components/result/types';
+import type { ToolName } from '@/constants/tools';
 import { hasRefusal, judgeBenefits } from '@/engine/assessment/verdict';
 import { getCircumstances } from '@/engine/evaluate';
 import { listOtherSupport } from '@/engine/other-support';
+import { openTool } from '@/lib/navigation';
 import { useActivateHousehold } from '@/services/households/mutations';
 import type { HouseholdRecord } from '@/services/households/types';
 import { useRules } from '@/services/rules/queries';
@@ -36,9 +37,9 @@ export function ResultDetails({ record, assessment, citations, mainAction, child
   const verdicts = judgeBenefits(assessment.readings, getCircumstances(record, pack, today));
   const result = { assessment, verdicts, citations };
 
-  function openTool(route: Href): void {
+  function handleOpenTool(name: ToolName): void {
     activateHousehold(record);
-    router.navigate(route);
+    openTool(name);
   }
 
   return (
@@ -46,7 +47,7 @@ export function ResultDetails({ record, assessment, citations, mainAction, child
       <HeadlineCard label={record.label} {...result} />
       <OutdatedRulesNotice />
       {assessment.unknowns.length > 0 && <ProvisionalCard {...result} />}
-      <ObligationSummary verdicts={verdicts} onOpenCheck={() => openTool('/obligation')} />
+      <ObligationSummary verdicts={verdicts} onOpenCheck={() => handleOpenTool('obligation')} />
       {assessment.readings.map((reading) => (
         <ReadingCard key={reading.carTestRuleId} reading={reading} {...result} />
       ))}
@@ -56,13 +57,13 @@ export function ResultDetails({ record, assessment, citations, mainAction, child
         variant="secondary"
         icon="stats-chart-outline"
         label={t('result.compare')}
-        onPress={() => openTool('/compare')}
+        onPress={() => handleOpenTool('compare')}
       />
       <Button
         variant="secondary"
         icon="document-text-outline"
         label={t('result.checkDocuments')}
-        onPress={() => openTool('/checklist')}
+        onPress={() => handleOpenTool('checklist')}
       />
       <EditProfileButton profileId={record.id} />
       {hasRefusal(verdicts) && <OtherSupportCard programmes={listOtherSupport(assessment, pack)} />}

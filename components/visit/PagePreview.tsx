@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { FigureTable } from '@/components/common/FigureTable';
+import { PageTitle } from '@/components/common/PageTitle';
 import { Typography } from '@/components/common/Typography';
 import { spacing } from '@/constants/theme';
 import type { PrintablePage } from '@/lib/print/page';
@@ -12,9 +13,7 @@ export function PagePreview({ page }: { page: PrintablePage }): ReactNode {
   return (
     <View accessibilityLanguage="ko" style={styles.page}>
       <View>
-        <Typography role="heading" aria-level={2} variant="title">
-          {page.title}
-        </Typography>
+        <PageTitle>{page.title}</PageTitle>
         <Typography color="secondary">{page.subtitle}</Typography>
       </View>
       {page.sections.map(({ heading, text, figures = [], items = [] }) => (

@@ -20,6 +20,7 @@ interface Props {
 export function WageScenarioCard({ reading, label, wage, onSelectWage }: Props): ReactNode {
   const { t } = useTranslation();
   const { scenario, curve, wageLimits } = reading;
+  const limitAmounts = listLimitAmounts(wageLimits);
   const [point] = calculateWagePoints(scenario, [wage]);
   const keptBenefits = point.benefitStatuses
     .filter(({ status }) => status === 'eligible')
@@ -42,13 +43,17 @@ export function WageScenarioCard({ reading, label, wage, onSelectWage }: Props):
             : t('whatIf.noneKept')}
         </Typography>
       </View>
-      <WageChart
-        curve={curve}
-        limitAmounts={listLimitAmounts(wageLimits)}
-        selectedPoint={point}
-        onSelect={onSelectWage}
-      />
-      <Typography variant="caption">{t('whatIf.legend')}</Typography>
+      {limitAmounts.length > 0 && (
+        <>
+          <WageChart
+            curve={curve}
+            limitAmounts={limitAmounts}
+            selectedPoint={point}
+            onSelect={onSelectWage}
+          />
+          <Typography variant="caption">{t('whatIf.legend')}</Typography>
+        </>
+      )}
       <Typography role="heading" aria-level={3} isBold>
         {t('whatIf.wageLimits')}
       </Typography>

@@ -45,6 +45,7 @@ export function WhatIf({ record }: { record: HouseholdRecord }): ReactNode {
       {readings[0].scenario.isLivelihoodBlocked && (
         <Notice tone="warning" title={t('whatIf.livelihoodBlocked')} />
       )}
+      {readings.length > 1 && <Notice tone="brand" title={t('headline.dependsOnCar')} />}
       {options.length > 1 && (
         <Card>
           <Disclosure

@@ -59,11 +59,17 @@ export function WhatIfResults({ readings, currentWage }: Props): ReactNode {
           onSelectWage={(amount) => selectWage(Math.round(amount / WON_PER_MAN) * WON_PER_MAN)}
         />
       ))}
-      {readings.map(({ savingsLimits }, index) => (
+      {readings.map(({ savingsLimits, noWorkSavingsLimits }, index) => (
         <Card key={index} title={t('whatIf.savingsLimits')}>
           {labels[index]}
           <Typography variant="caption">{t('whatIf.savingsHint')}</Typography>
           <FigureTable figures={listRangeFigures(savingsLimits, t)} />
+          {noWorkSavingsLimits && (
+            <>
+              <Typography isBold>{t('whatIf.ifNobodyCanWork')}</Typography>
+              <FigureTable figures={listRangeFigures(noWorkSavingsLimits, t)} />
+            </>
+          )}
         </Card>
       ))}
     </>

@@ -125,11 +125,18 @@ function examineVehicles(baseline: Baseline): Finding[] {
 
 /** Examines every category that is measured in won. */
 export function listAmountFindings(baseline: Baseline): Finding[] {
-  return [
+  const specific = [
     ...examineVehicles(baseline),
     examinePublicTransfers(baseline),
     examineFinancialAssets(baseline),
-    examineIncome(baseline),
-    examineProperty(baseline),
+  ];
+  const general = [examineIncome(baseline), examineProperty(baseline)];
+  const isExplained = [...specific, ...general].some(({ isDecisive }) => isDecisive);
+  // Nearly everyone has some income. It is not a cause when it is modest and something else decides.
+  const isIncidental = ({ isDecisive, impact }: Finding): boolean =>
+    isExplained && !isDecisive && impact <= baseline.status.threshold;
+  return [
+    ...specific,
+    ...general.map((finding) => (isIncidental(finding) ? { ...finding, isSupported: false } : finding)),
   ];
 }

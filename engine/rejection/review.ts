@@ -117,6 +117,19 @@ export function reviewDecision(
   };
 }
 
+type Judgement = Pick<DecisionReview, 'assessment' | 'verdict'>;
+
+/** True when two judgements have the same pack, incomes and verdict. */
+export function isSameJudgement(left: Judgement, right: Judgement): boolean {
+  const serializeJudgement = ({ assessment, verdict }: Judgement): string =>
+    JSON.stringify([
+      assessment.rulesVersion,
+      assessment.readings.map((reading) => reading.benefitStatuses),
+      verdict,
+    ]);
+  return serializeJudgement(left) === serializeJudgement(right);
+}
+
 export function recommendAction(atDecision: BenefitVerdict, today: BenefitVerdict): Recommendation {
   if (atDecision.mayQualify) return today.mayQualify ? 'both' : 'appeal';
   return today.mayQualify ? 'reapply' : 'askOffice';

@@ -1,5 +1,4 @@
 import { getBenefitStatus } from '@/engine/assessment/reading';
-import type { Reading } from '@/engine/assessment/types';
 import { getAppealRoute } from '@/engine/rejection/review';
 import type { DecisionReview, Finding, RejectionNotice } from '@/engine/rejection/types';
 import { selectCitations } from '@/engine/rules/lookup';
@@ -21,9 +20,11 @@ interface Reason {
   ruleIds: RuleId[];
 }
 
-function describeCalculation(reading: Reading, { assessment, verdict }: DecisionReview): Reason {
-  const { income, threshold, status } = getBenefitStatus(reading, verdict.type);
+/** Of two car tests, an appeal argues from the one with the lower total, and names it. */
+function describeCalculation({ assessment, verdict }: DecisionReview): Reason {
   const { readings, unknowns, householdSize } = assessment;
+  const [reading] = [...readings].sort((left, right) => left.recognizedIncome - right.recognizedIncome);
+  const { income, threshold, status } = getBenefitStatus(reading, verdict.type);
   const hasTwoReadings = readings.length > 1;
   const sentences: string[] = [
     tPrint('appeal.calculation', {
@@ -33,7 +34,7 @@ function describeCalculation(reading: Reading, { assessment, verdict }: Decision
       benefit: t(`benefit.name.${verdict.type}`),
     }),
   ];
-  if (hasTwoReadings) sentences.unshift(`[${t(`carTest.name.${reading.carTestRuleId}`)}]`);
+  if (hasTwoReadings) sentences.unshift(`${t(`carTest.name.${reading.carTestRuleId}`)},`);
   if (unknowns.length > 0) {
     sentences.push(
       tPrint('appeal.unknowns', { names: unknowns.map((ref) => describeAmountRef(ref, t)).join(', ') }),
@@ -78,7 +79,7 @@ export function buildAppealText(notice: RejectionNotice, review: DecisionReview)
     decision.push(tPrint('appeal.noticeCategory', { category: t(`cause.category.${noticeCategory}`) }));
 
   const reasons = [
-    ...review.assessment.readings.map((reading) => describeCalculation(reading, review)),
+    describeCalculation(review),
     ...review.causes.map((cause) => describeCause(cause, review)),
   ].map(
     ({ text, ruleIds }) =>
