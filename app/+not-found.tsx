@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MissingContent } from '@/components/common/MissingContent';
 import { StackScreen } from '@/components/common/StackScreen';
+import { useTranslate } from '@/hooks/use-translate';
 
 export default function NotFoundScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <StackScreen title={t('appName')}>
       <MissingContent />

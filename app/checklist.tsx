@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DocumentChecklist } from '@/components/checklist/DocumentChecklist';
 import { HouseholdScreen } from '@/components/households/HouseholdScreen';
+import { useTranslate } from '@/hooks/use-translate';
 
 export default function ChecklistScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <HouseholdScreen title={t('tool.checklist.title')}>
       {(record) => <DocumentChecklist record={record} />}

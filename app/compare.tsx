@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { Disclaimer } from '@/components/common/Disclaimer';
@@ -11,12 +10,13 @@ import { ManualComparison, type ManualInput } from '@/components/compare/ManualC
 import { ProfileComparison } from '@/components/compare/ProfileComparison';
 import { CreateHouseholdPrompt } from '@/components/households/CreateHouseholdPrompt';
 import { HouseholdPill } from '@/components/households/HouseholdPill';
+import { useTranslate } from '@/hooks/use-translate';
 import { useActiveHousehold } from '@/services/households/queries';
 
 const SOURCES = ['profile', 'manual'] as const;
 
 export default function CompareScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const query = useActiveHousehold();
   const [chosenSource, setChosenSource] = useState<(typeof SOURCES)[number] | null>(null);
   const [manualInput, setManualInput] = useState<ManualInput>({ householdSize: null, incomeText: '' });

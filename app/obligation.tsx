@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/common/QueryContent';
 import { StackHeader } from '@/components/common/StackHeader';
 import { ObligationCheck } from '@/components/obligation/ObligationCheck';
+import { useTranslate } from '@/hooks/use-translate';
 import { useActiveHousehold } from '@/services/households/queries';
 
 export default function ObligationScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const query = useActiveHousehold();
   return (
     <>

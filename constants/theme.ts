@@ -49,4 +49,4 @@ export type TextSize = (typeof TEXT_SIZES)[number];
 export const textScales: Record<TextSize, number> = { normal: 1, large: 1.25, larger: 1.5, largest: 2 };
 
 /** Text in the fixed bars at the top and bottom of the screen grows only this far. */
-export const MAX_BAR_TEXT_SCALE = 1.25;
+export const MAX_BAR_TEXT_SCALE = textScales.large;

@@ -16,7 +16,11 @@ export interface Evaluation {
   verdicts: BenefitVerdict[];
 }
 
-export function getCircumstances(source: EvaluationSource, pack: RulesPack, date: IsoDate): Circumstances {
+export function getCircumstances(
+  source: Pick<EvaluationSource, 'obligation' | 'flags'>,
+  pack: RulesPack,
+  date: IsoDate,
+): Circumstances {
   return {
     obligation: source.obligation && evaluateObligation(source.obligation, pack, date),
     hasPupil: source.flags.schoolChild,

@@ -11,13 +11,17 @@ const RATE_DIVISOR = BigInt(RATE_SCALE);
 /** Leaves room for two successive rates and one division by a divisor of 12. */
 const UNITS_PER_WON = RATE_DIVISOR * RATE_DIVISOR * BigInt(MONTHS_PER_YEAR);
 
+function toScaledRate(rate: number): number {
+  return Math.round(rate * RATE_SCALE);
+}
+
 export function toExact(won: number): ExactWon {
-  return BigInt(won) * UNITS_PER_WON;
+  return won === 0 ? 0n : BigInt(won) * UNITS_PER_WON;
 }
 
 /** Multiplies `amount` by `rate`, which has at most `RATE_DECIMALS` decimals. */
 export function applyRate(amount: ExactWon, rate: number): ExactWon {
-  return (amount * BigInt(Math.round(rate * RATE_SCALE))) / RATE_DIVISOR;
+  return amount === 0n ? 0n : (amount * BigInt(toScaledRate(rate))) / RATE_DIVISOR;
 }
 
 /** Divides `amount` by `monthCount`, which must be a divisor of 12. */
@@ -43,17 +47,19 @@ export function sumWon(amounts: number[]): number {
 }
 
 /** Returns the part of `amount` that `roundDown` discards. Never negative. */
-export function getFraction(amount: ExactWon): ExactWon {
+function getFraction(amount: ExactWon): ExactWon {
   const remainder = amount % UNITS_PER_WON;
   return remainder < 0n ? remainder + UNITS_PER_WON : remainder;
 }
 
 export function roundDown(amount: ExactWon): number {
-  return Number((amount - getFraction(amount)) / UNITS_PER_WON);
+  // BigInt division truncates toward zero.
+  return Number((amount < 0n ? amount - getFraction(amount) : amount) / UNITS_PER_WON);
 }
 
-export function roundHalfUp(amount: ExactWon): number {
-  return roundDown(amount + UNITS_PER_WON / 2n);
+/** Returns `won × rate`, rounded half up. Exact while the product is under 9 billion won. */
+export function calculateShare(won: number, rate: number): number {
+  return Math.floor((won * toScaledRate(rate) + RATE_SCALE / 2) / RATE_SCALE);
 }
 
 /** Rounds a non-negative `amount` up to a multiple of `stepWon`. */

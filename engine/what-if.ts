@@ -1,18 +1,12 @@
 import { assessProperty } from '@/engine/assessment/property';
-import { findQualifyingRange } from '@/engine/assessment/qualifying-range';
+import { findBenefitLimits, type BenefitLimit } from '@/engine/assessment/qualifying-range';
 import { calculateReading, getBenefitStatus, listRuleContexts } from '@/engine/assessment/reading';
-import type { BenefitStatus, QualifyingRange, RuleContext } from '@/engine/assessment/types';
-import { BENEFIT_TYPES, type BenefitType } from '@/engine/benefits';
+import type { BenefitStatus, RuleContext } from '@/engine/assessment/types';
 import type { IsoDate } from '@/engine/calendar';
 import { getCircumstances, type EvaluationSource } from '@/engine/evaluate';
-import { omitUnknownAmounts, replaceAmount, type AmountRef } from '@/engine/household/amounts';
+import { omitUnknownAmounts, replaceAmount } from '@/engine/household/amounts';
 import type { EarnerGroup, Household } from '@/engine/household/types';
 import type { RulesPack } from '@/engine/rules/schema';
-
-export interface BenefitLimit {
-  type: BenefitType;
-  range: QualifyingRange;
-}
 
 export interface WageScenario {
   household: Household;
@@ -47,10 +41,6 @@ export const WAGE_STEP = 100_000;
 const CURVE_SEGMENT_COUNT = 30;
 const MIN_CURVE_WAGE = 20 * WAGE_STEP;
 const CURVE_HEADROOM = 1.15;
-
-function findBenefitLimits(household: Household, ref: AmountRef, context: RuleContext): BenefitLimit[] {
-  return BENEFIT_TYPES.map((type) => ({ type, range: findQualifyingRange(household, ref, type, context) }));
-}
 
 function findNoWorkSavingsLimits(
   household: Household,

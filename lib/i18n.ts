@@ -38,6 +38,11 @@ void i18n.init({
 
 for (const [name, format] of Object.entries(FORMATTERS)) i18n.services.formatter?.add(name, format);
 
+export const TRANSLATORS: Record<Language, TFunction> = {
+  ko: i18n.getFixedT('ko'),
+  en: i18n.getFixedT('en'),
+};
+
 /** Chooses between the Korean and the English form of text that comes from a rules pack. */
 export function selectPackText<Text>(korean: Text, english: Text, t: TFunction): Text {
   return t('languageCode') === 'ko' ? korean : english;

@@ -25,3 +25,7 @@ export function openTool(name: ToolName): void {
   if (name === 'overview') router.dismissTo(TOOLS[name].route);
   else router.navigate(TOOLS[name].route);
 }
+
+export function openOverview(): void {
+  router.navigate(TOOLS.overview.route);
+}

@@ -25,45 +25,56 @@ async function initializeConnection(connection: SqlConnection): Promise<void> {
 }
 
 /**
- * Wraps one connection, opened on first use. Reads and writes share one queue, so transactions never
- * overlap and no read sees uncommitted rows. After a failed open, the next call tries again.
+ * Wraps one connection, opened on first use. Reads run side by side and a write runs alone, so
+ * transactions never overlap and no read sees uncommitted rows. A failed open is tried again.
  */
 export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
-  let connection: SqlConnection | undefined;
-  let isInitialized = false;
-  let queue: Promise<unknown> = Promise.resolve();
+  let openedConnection: SqlConnection | undefined;
+  let readyConnection: Promise<SqlConnection> | undefined;
+  let lastWrite: Promise<unknown> = Promise.resolve();
+  let allTasks: Promise<unknown> = Promise.resolve();
 
-  async function getConnection(): Promise<SqlConnection> {
-    connection ??= await withTimeout(openConnection(), DATABASE_OPEN_TIMEOUT_MS);
-    if (!isInitialized) await initializeConnection(connection);
-    isInitialized = true;
-    return connection;
+  async function prepareConnection(): Promise<SqlConnection> {
+    openedConnection ??= await withTimeout(openConnection(), DATABASE_OPEN_TIMEOUT_MS);
+    await initializeConnection(openedConnection);
+    return openedConnection;
   }
 
-  function enqueueTask<Result>(task: Task<Result>): Promise<Result> {
-    const result = queue.then(getConnection).then(task);
-    queue = result.catch(() => undefined);
+  function getConnection(): Promise<SqlConnection> {
+    readyConnection ??= prepareConnection().catch((error: unknown) => {
+      readyConnection = undefined;
+      throw error;
+    });
+    return readyConnection;
+  }
+
+  function runAfter<Result>(predecessor: Promise<unknown>, task: Task<Result>): Promise<Result> {
+    const result = predecessor.then(getConnection).then(task);
+    allTasks = Promise.allSettled([allTasks, result]).then(() => undefined);
     return result;
   }
 
+  async function runAlone(task: Task<unknown>): Promise<void> {
+    const result = runAfter(allTasks, task);
+    lastWrite = allTasks;
+    await result;
+  }
+
   function runTransaction(task: Task<unknown>): Promise<void> {
-    return enqueueTask((activeConnection) =>
-      activeConnection.withTransactionAsync(async () => {
-        await task(activeConnection);
+    return runAlone((connection) =>
+      connection.withTransactionAsync(async () => {
+        await task(connection);
       }),
     );
   }
 
   return {
-    queryRows: (sql, params = []) =>
-      enqueueTask((activeConnection) => activeConnection.getAllAsync(sql, params)),
+    queryRows: (sql, params = []) => runAfter(lastWrite, (connection) => connection.getAllAsync(sql, params)),
     runTransaction,
     async runDeletion(task) {
       await runTransaction(task);
       // The deletion is committed, so a failed checkpoint is not a failed write. The next launch repeats it.
-      await enqueueTask((activeConnection) => activeConnection.execAsync(TRUNCATE_LOG)).catch(
-        () => undefined,
-      );
+      await runAlone((connection) => connection.execAsync(TRUNCATE_LOG)).catch(() => undefined);
     },
   };
 }

@@ -1,6 +1,5 @@
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
@@ -9,6 +8,7 @@ import { HouseholdPill } from '@/components/households/HouseholdPill';
 import { colors, fonts, fontSizes, MAX_BAR_TEXT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useTextScale } from '@/hooks/use-text-scale';
+import { useTranslate } from '@/hooks/use-translate';
 
 const TABS = [
   { name: 'index', icon: 'home' },
@@ -18,7 +18,7 @@ const TABS = [
 ] as const;
 
 export default function TabsLayout(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const paddingBottom = useBottomPadding();
   const fontSize = fontSizes.caption * Math.min(useTextScale(), MAX_BAR_TEXT_SCALE);
   return (

@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CarTestsCard } from '@/components/changes/CarTestsCard';
 import { SourceList } from '@/components/changes/SourceList';
 import { YearComparison } from '@/components/changes/YearComparison';
 import { Card } from '@/components/common/Card';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Notice } from '@/components/common/Notice';
 import { NumberedList } from '@/components/common/NumberedList';
 import { OutdatedRulesNotice } from '@/components/common/OutdatedRulesNotice';
 import { PageTitle } from '@/components/common/PageTitle';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { getPackYear } from '@/engine/rules/lookup';
+import { useTranslate } from '@/hooks/use-translate';
 import { selectPackText } from '@/lib/i18n';
 import { useRules } from '@/services/rules/queries';
 
 export default function ChangesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const changes = selectPackText(pack.changes, pack.changesEn, t);
   return (
@@ -28,13 +29,15 @@ export default function ChangesScreen(): ReactNode {
         </Card>
       )}
       <CarTestsCard />
-      <YearComparison />
-      <SourceList />
-      <Notice
-        tone="warning"
-        title={t('disclaimer.title')}
-        message={`${t('disclaimer.text')} ${t('disclaimer.details', { date: pack.effectiveFrom })}`}
-      />
+      <DeferredContent>
+        <YearComparison />
+        <SourceList />
+        <Notice
+          tone="warning"
+          title={t('disclaimer.title')}
+          message={`${t('disclaimer.text')} ${t('disclaimer.details', { date: pack.effectiveFrom })}`}
+        />
+      </DeferredContent>
     </ScreenBody>
   );
 }

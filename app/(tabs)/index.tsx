@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Disclaimer } from '@/components/common/Disclaimer';
 import { OutdatedRulesNotice } from '@/components/common/OutdatedRulesNotice';
 import { ScreenBody } from '@/components/common/ScreenBody';
@@ -9,12 +9,13 @@ import { ChangesCard } from '@/components/home/ChangesCard';
 import { DraftReminder } from '@/components/home/DraftReminder';
 import { HouseholdSummaryList } from '@/components/home/HouseholdSummaryList';
 import { ToolTiles } from '@/components/home/ToolTiles';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 import { useUpdateSettings } from '@/services/settings/mutations';
 import { useSetting } from '@/services/settings/queries';
 
 export default function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const isDisclaimerDismissed = useSetting('isDisclaimerDismissed');
   const updateSettings = useUpdateSettings();
@@ -26,14 +27,16 @@ export default function HomeScreen(): ReactNode {
       <OutdatedRulesNotice />
       <DraftReminder />
       <HouseholdSummaryList />
-      <Typography role="heading" aria-level={2} variant="section">
-        {t('home.tools')}
-      </Typography>
-      <ToolTiles />
-      <ChangesCard />
-      <Typography variant="caption" isCentered>
-        {t('rules.footer', { version: pack.version, date: pack.effectiveFrom })}
-      </Typography>
+      <DeferredContent>
+        <Typography role="heading" aria-level={2} variant="section">
+          {t('home.tools')}
+        </Typography>
+        <ToolTiles />
+        <ChangesCard />
+        <Typography variant="caption" isCentered>
+          {t('rules.footer', { version: pack.version, date: pack.effectiveFrom })}
+        </Typography>
+      </DeferredContent>
     </ScreenBody>
   );
 }

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { PagedList } from '@/components/common/PagedList';
 import { PageTitle } from '@/components/common/PageTitle';
 import { RecalculateAllNotice } from '@/components/result/RecalculateAllNotice';
 import { SavedResultCard } from '@/components/result/SavedResultCard';
+import { useTranslate } from '@/hooks/use-translate';
 import { useSavedResults } from '@/services/results/queries';
 
 export default function SavedResultsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const query = useSavedResults();
   return (
     <PagedList

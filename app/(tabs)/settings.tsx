@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PageTitle } from '@/components/common/PageTitle';
 import { ScreenBody } from '@/components/common/ScreenBody';
@@ -8,9 +7,10 @@ import { Typography } from '@/components/common/Typography';
 import { AppearanceCard } from '@/components/settings/AppearanceCard';
 import { PrivacyCard } from '@/components/settings/PrivacyCard';
 import { RulesUpdateCard } from '@/components/settings/RulesUpdateCard';
+import { useTranslate } from '@/hooks/use-translate';
 
 export default function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ScreenBody>
       <PageTitle>{t('tabs.settings')}</PageTitle>

@@ -1,19 +1,19 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MissingContent } from '@/components/common/MissingContent';
 import { QueryFallback } from '@/components/common/QueryContent';
 import { StackScreen } from '@/components/common/StackScreen';
 import { ProfileEditor } from '@/components/editor/ProfileEditor';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { navigateBack } from '@/lib/navigation';
 import { useDrafts } from '@/services/drafts/queries';
 import { useHousehold } from '@/services/households/queries';
 import { useUpdateSettings } from '@/services/settings/mutations';
 
 export default function EditHouseholdScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { profileId = null, afterSave } = useLocalSearchParams<{ profileId?: string; afterSave?: string }>();
   const { data: record, error: recordError } = useHousehold(profileId);
   const { data: drafts, error: draftsError } = useDrafts();

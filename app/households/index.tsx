@@ -1,15 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HouseholdDirectory } from '@/components/households/HouseholdDirectory';
+import { useTranslate } from '@/hooks/use-translate';
+import { openOverview } from '@/lib/navigation';
 
 export default function HouseholdsScreen(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <HouseholdDirectory
-      title={t('households.title')}
-      onActivate={() => router.navigate('/households/overview')}
-    />
-  );
+  const t = useTranslate();
+  return <HouseholdDirectory title={t('households.title')} onActivate={openOverview} />;
 }

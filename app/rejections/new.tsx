@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '@/components/common/StackHeader';
 import { RejectionForm } from '@/components/rejection/RejectionForm';
+import { useTranslate } from '@/hooks/use-translate';
 import { useActiveHousehold } from '@/services/households/queries';
 
 export default function NewRejectionCaseScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const query = useActiveHousehold();
   return (
     <>

@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/common/StackScreen';
 import { OwnedRecordContent } from '@/components/households/OwnedRecordContent';
 import { SavedResultDetails } from '@/components/result/SavedResultDetails';
+import { useTranslate } from '@/hooks/use-translate';
 import { useSavedResult } from '@/services/results/queries';
 
 export default function SavedResultScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const query = useSavedResult(useLocalSearchParams<{ resultId: string }>().resultId);
   return (
     <StackScreen title={t('saved.detailTitle')}>

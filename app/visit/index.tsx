@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { HelplineButton } from '@/components/common/HelplineButton';
@@ -8,12 +7,13 @@ import { ToolMenu } from '@/components/common/ToolMenu';
 import { Typography } from '@/components/common/Typography';
 import { HouseholdScreen } from '@/components/households/HouseholdScreen';
 import { ApplicationDateCard } from '@/components/visit/ApplicationDateCard';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 const VISIT_TIPS = ['where', 'allBenefits', 'rightToApply', 'applySoon'] as const;
 
 export default function VisitScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { guidance } = useRules().pack;
   return (
     <HouseholdScreen title={t('overview.step.visit.name')}>

@@ -1,17 +1,17 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { IconText } from '@/components/common/IconText';
 import { Typography } from '@/components/common/Typography';
 import { ReadingLabel } from '@/components/result/ReadingLabel';
 import { listCarTests } from '@/engine/rules/lookup';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeCarTest } from '@/lib/text/vehicles';
 import { useRules } from '@/services/rules/queries';
 
 /** Shown only while the pack has two car tests. */
 export function CarTestsCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const carTests = listCarTests(pack);
   if (carTests.length === 1) return null;

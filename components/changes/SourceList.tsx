@@ -1,6 +1,5 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { Fragment, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -8,12 +7,13 @@ import { MenuRow } from '@/components/common/MenuRow';
 import { Notice } from '@/components/common/Notice';
 import { Typography } from '@/components/common/Typography';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { selectPackText } from '@/lib/i18n';
 import { useRules } from '@/services/rules/queries';
 
 /** The browser sheet cannot report a failed page, so an opened source keeps its address and a retry. */
 export function SourceList(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { sources } = useRules().pack;
   const showToast = useShowToast();
   const [openedUrl, setOpenedUrl] = useState<string | null>(null);

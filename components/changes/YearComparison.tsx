@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
@@ -10,6 +9,7 @@ import { HOUSEHOLD_SIZES } from '@/engine/household/types';
 import { getMedianIncome, getPackYear, getThreshold } from '@/engine/rules/lookup';
 import type { RulesPack } from '@/engine/rules/schema';
 import { findPreviousYearPack } from '@/engine/rules/select';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 type Measure = BenefitType | 'median';
@@ -22,7 +22,7 @@ function getMeasure(pack: RulesPack, householdSize: number, measure: Measure): n
 
 /** Last year's figure against this year's, for each household size. */
 export function YearComparison(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack, packs } = useRules();
   const [measure, setMeasure] = useState<Measure>('livelihood');
   const previousPack = findPreviousYearPack(packs, pack);

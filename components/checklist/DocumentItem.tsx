@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 
 import { Choice } from '@/components/common/Choice';
 import type { RequiredDocument } from '@/engine/rules/schema';
+import { useTranslate } from '@/hooks/use-translate';
 import { selectPackText } from '@/lib/i18n';
 
 interface Props {
@@ -11,8 +11,8 @@ interface Props {
   onChange: (document: RequiredDocument, checked: boolean) => void;
 }
 
-export function DocumentItem({ document, checked, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+export const DocumentItem = memo(function DocumentItem({ document, checked, onChange }: Props): ReactNode {
+  const t = useTranslate();
   const reason = selectPackText(document.reason, document.reasonEn, t);
   const issuer = selectPackText(document.issuer, document.issuerEn, t);
   return (
@@ -24,4 +24,4 @@ export function DocumentItem({ document, checked, onChange }: Props): ReactNode 
       onPress={() => onChange(document, !checked)}
     />
   );
-}
+});

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { Disclosure } from '@/components/common/Disclosure';
 import { DOCUMENT_FLAGS, type DocumentFlags } from '@/engine/household/profile';
+import { useTranslate } from '@/hooks/use-translate';
 import { useSaveChecklistFlag } from '@/services/checklist/mutations';
 import { useRules } from '@/services/rules/queries';
 
 /** The situations that choose the documents. Changing one here leaves the profile as it is. */
 export function SituationFlags({ profileId, flags }: { profileId: string; flags: DocumentFlags }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { guidance } = useRules().pack;
   const { mutate: saveFlag } = useSaveChecklistFlag();
   const options = DOCUMENT_FLAGS.map((flag) => ({ value: flag, label: t(`flag.${flag}`, guidance) }));

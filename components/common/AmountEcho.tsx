@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/common/Row';
 import { TextButton } from '@/components/common/TextButton';
 import { Typography } from '@/components/common/Typography';
 import { isLikelyInManUnits, parseAmount, WON_PER_MAN } from '@/engine/input/amount';
+import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
   text: string;
@@ -13,7 +13,7 @@ interface Props {
 
 /** Shows how typed text was read, and offers to multiply a suspiciously small amount by 만. */
 export function AmountEcho({ text, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const parsed = parseAmount(text);
   if (!parsed.ok || text.trim() === '') return null;
 

@@ -1,5 +1,4 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { AmountEcho } from '@/components/common/AmountEcho';
@@ -11,6 +10,7 @@ import { Typography } from '@/components/common/Typography';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { AmountText } from '@/engine/profile-form/values';
 import { useIsLargeText } from '@/hooks/use-text-scale';
+import { useTranslate } from '@/hooks/use-translate';
 
 interface Props extends FieldProps {
   value: AmountText;
@@ -27,7 +27,7 @@ const UNIT_KEYS = [
 ] as const;
 
 export function AmountField({ value, allowsUnknown, onChange, onBlur, ...fieldProps }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isLargeText = useIsLargeText();
   const inputRef = useRef<TextInput>(null);
   const { label, error } = fieldProps;

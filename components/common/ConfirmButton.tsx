@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { ButtonPair } from '@/components/common/ButtonPair';
 import type { IconName } from '@/components/common/Icon';
 import { Sheet } from '@/components/common/Sheet';
 import { Typography } from '@/components/common/Typography';
+import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
   label: string;
@@ -24,7 +24,7 @@ export function ConfirmButton({
   confirmLabel,
   onConfirm,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const handleClose = (): void => setIsOpen(false);
 

@@ -1,5 +1,4 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Field, FieldError, type FieldProps } from '@/components/common/Field';
@@ -10,6 +9,7 @@ import { Typography } from '@/components/common/Typography';
 import { spacing } from '@/constants/theme';
 import { addDays, countDaysBetween } from '@/engine/calendar';
 import { parsePastDate, toDateInput, type DateInput } from '@/engine/input/date';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeInputError } from '@/lib/text/input-errors';
 import { useRules } from '@/services/rules/queries';
 
@@ -30,7 +30,7 @@ export function DateField({
   onChange,
   ...fieldProps
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { today } = useRules();
   const yearInputRef = useRef<TextInput>(null);
   const parsed = parsePastDate(value, today);

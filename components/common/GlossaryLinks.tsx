@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type ko from '@/assets/locales/ko.json';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { TextButton } from '@/components/common/TextButton';
 import { Typography } from '@/components/common/Typography';
+import { useTranslate } from '@/hooks/use-translate';
 
 export type GlossaryTerm = keyof typeof ko.glossary.terms;
 
 /** Official terms, each of which opens its meaning in one sentence. */
 export function GlossaryLinks({ terms }: { terms: GlossaryTerm[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [openTerm, setOpenTerm] = useState<GlossaryTerm | null>(null);
   return (
     <Row>

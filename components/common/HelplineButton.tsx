@@ -1,14 +1,14 @@
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 /** Opens the dialler with the number filled in, which needs no permission. */
 export function HelplineButton(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { helpline } = useRules().pack.guidance;
   const showToast = useShowToast();
 

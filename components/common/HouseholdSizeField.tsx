@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField, type ChoiceFieldProps } from '@/components/common/ChoiceField';
 import { HelplineButton } from '@/components/common/HelplineButton';
 import { Notice } from '@/components/common/Notice';
 import { HOUSEHOLD_SIZES, MAX_HOUSEHOLD_SIZE } from '@/engine/household/types';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeInputError } from '@/lib/text/input-errors';
 
 /** The value of "8 or more". It is never calculated. */
@@ -14,7 +14,7 @@ export function HouseholdSizeField({
   error,
   ...props
 }: Omit<ChoiceFieldProps<number>, 'options'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isUnsupported = props.value === UNSUPPORTED_SIZE;
   const options = [
     ...HOUSEHOLD_SIZES.map((size) => ({ value: size, label: t('format.people', { count: size }) })),

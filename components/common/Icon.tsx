@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { colors, type ColorName } from '@/constants/theme';
 
@@ -12,6 +12,6 @@ interface Props {
 }
 
 /** Decorative: the text beside an icon carries its meaning. */
-export function Icon({ name, color = 'secondary', size = 22 }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, color = 'secondary', size = 22 }: Props): ReactNode {
   return <Ionicons aria-hidden name={name} color={colors[color]} size={size} />;
-}
+});

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '@/components/common/ProgressBar';
@@ -9,13 +8,14 @@ import { VERDICT_TONES } from '@/components/common/VerdictBadge';
 import { colors, spacing, tones } from '@/constants/theme';
 import type { BenefitStatus } from '@/engine/assessment/types';
 import { getReadingVerdict } from '@/engine/assessment/verdict';
+import { useTranslate } from '@/hooks/use-translate';
 
 /** Where the threshold mark stands on the track, which leaves room to show an excess. */
 const THRESHOLD_POSITION = 0.75;
 
 /** An income against a benefit's threshold. Screen readers hear it as one sentence. */
 export function MarginBar({ status }: { status: BenefitStatus }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { income, threshold, type, range } = status;
   const { accent } = tones[VERDICT_TONES[getReadingVerdict(status)]];
   const incomeText = t(range ? 'margin.knownIncome' : 'margin.income', { amount: income });

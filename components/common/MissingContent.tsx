@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
+import { useTranslate } from '@/hooks/use-translate';
 import { navigateHome } from '@/lib/navigation';
 
 /** Shown for an unknown address or a deleted record. */
 export function MissingContent(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <EmptyState
       icon="compass-outline"

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
 import { getPackYear } from '@/engine/rules/lookup';
 import { isPackOutdated } from '@/engine/rules/select';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 /** Shown once the year of the newest pack has ended. */
 export function OutdatedRulesNotice(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack, today } = useRules();
   if (!isPackOutdated(pack, today)) return null;
   return (

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { renderPageHtml, type PrintablePage } from '@/lib/print/page';
 import { printHtml } from '@/lib/print/print-html';
 
 export function PrintButton({ page }: { page: PrintablePage }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useShowToast();
 
   function handlePress(): void {

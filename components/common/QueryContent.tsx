@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 
 import { NewerDatabaseError } from '@/api/database/migrations';
 import { EmptyState } from '@/components/common/EmptyState';
 import { colors, spacing } from '@/constants/theme';
+import { useTranslate } from '@/hooks/use-translate';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -18,7 +18,7 @@ interface Props<Data> {
 }
 
 function ReadFailure({ error }: { error: Error }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const queryClient = useQueryClient();
   const reason = Platform.OS === 'web' ? 'browser' : 'device';
   return (
@@ -34,7 +34,7 @@ function ReadFailure({ error }: { error: Error }): ReactNode {
 
 /** The loading or the retry state of a read that has no data. */
 export function QueryFallback({ error }: { error: Error | null }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (error) return <ReadFailure error={error} />;
   return <ActivityIndicator aria-label={t('storage.loading')} color={colors.brand} style={styles.spinner} />;
 }

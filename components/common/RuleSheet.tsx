@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FigureTable } from '@/components/common/FigureTable';
@@ -7,6 +6,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { Citation } from '@/engine/rules/schema';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeCitation, type Explanation } from '@/lib/text/common';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function RuleSheet({ title, explanation, citations, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Sheet title={title} onClose={onClose}>
       <Typography>{explanation.sentence}</Typography>

@@ -1,6 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
@@ -10,6 +9,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
+import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
   title: string;
@@ -28,7 +28,7 @@ function SheetHandle(): ReactNode {
  * screen behind from screen readers, and closes on Android's Back button and on Escape.
  */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const topInset = useSafeAreaInsets().top + sizes.touchTarget;
   const paddingBottom = useBottomPadding() + spacing.md;
   return (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HeaderBar } from '@/components/common/HeaderBar';
@@ -7,6 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Typography } from '@/components/common/Typography';
 import { sizes, spacing } from '@/constants/theme';
 import { useFocusOnMount } from '@/hooks/use-focus-on-mount';
+import { useTranslate } from '@/hooks/use-translate';
 import { navigateBack } from '@/lib/navigation';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function StackHeader({ title, accessory }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const titleRef = useFocusOnMount();
   return (
     <HeaderBar style={styles.bar}>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ButtonPair } from '@/components/common/ButtonPair';
@@ -9,6 +8,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useFocusOnMount } from '@/hooks/use-focus-on-mount';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useTranslate } from '@/hooks/use-translate';
 import { navigateBack } from '@/lib/navigation';
 
 interface HeadingProps {
@@ -27,7 +27,7 @@ interface Props extends HeadingProps {
 }
 
 function StepHeading({ stepIndex, stepCount, title }: HeadingProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const titleRef = useFocusOnMount();
   const position = t('steps.position', { number: stepIndex + 1, total: stepCount });
   return (
@@ -68,7 +68,7 @@ export function StepFlow({
   children,
   ...heading
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const paddingBottom = useBottomPadding();
   const handleBack = heading.stepIndex === 0 ? navigateBack : onPrevious;
   const nextLabel = heading.stepIndex === heading.stepCount - 1 ? submitLabel : t('action.next');

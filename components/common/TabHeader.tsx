@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { HeaderBar } from '@/components/common/HeaderBar';
 import { Typography } from '@/components/common/Typography';
 import { spacing } from '@/constants/theme';
+import { useTranslate } from '@/hooks/use-translate';
 
 const LOGO = require('@/assets/images/logo.png');
 
 /** The wordmark, with `children` at the right. */
 export function TabHeader({ children }: { children?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <HeaderBar style={styles.bar}>
       <View style={styles.wordmark}>

@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { MenuRow } from '@/components/common/MenuRow';
 import { TOOLS, type ToolName } from '@/constants/tools';
+import { useTranslate } from '@/hooks/use-translate';
 import { openTool } from '@/lib/navigation';
 
-export function ToolMenu({ names }: { names: ToolName[] }): ReactNode {
-  const { t } = useTranslation();
+export const ToolMenu = memo(function ToolMenu({ names }: { names: ToolName[] }): ReactNode {
+  const t = useTranslate();
   return (
     <Card>
       {names.map((name) => (
@@ -22,4 +22,4 @@ export function ToolMenu({ names }: { names: ToolName[] }): ReactNode {
       ))}
     </Card>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { colors, fonts, fontSizes, LINE_HEIGHT_RATIO, type ColorName } from '@/constants/theme';
+import { colors, fonts, fontSizes, LINE_HEIGHT_RATIO, textScales, type ColorName } from '@/constants/theme';
 import { useTextScale } from '@/hooks/use-text-scale';
 
 type Variant = keyof typeof fontSizes;
@@ -15,11 +15,29 @@ interface Props extends TextProps {
 }
 
 /** Large type grows by as many points as body text does, so that amounts still fit on one line. */
-function getSizeStyle(variant: Variant, textScale: number): TextStyle {
+function createSizeStyle(variant: Variant, textScale: number): TextStyle {
   const baseSize = fontSizes[variant];
   const fontSize = baseSize + Math.min(baseSize, fontSizes.body) * (textScale - 1);
   return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) };
 }
+
+function createStyleSheet<Key extends string>(
+  keys: Key[],
+  createStyle: (key: Key) => TextStyle,
+): Record<string, TextStyle> {
+  return StyleSheet.create(Object.fromEntries(keys.map((key) => [key, createStyle(key)])));
+}
+
+// Created once, because style objects built during render are resolved again on every render.
+const COLOR_STYLES = createStyleSheet(Object.keys(colors) as ColorName[], (name) => ({
+  color: colors[name],
+}));
+const SIZE_STYLES_BY_SCALE = Object.fromEntries(
+  Object.values(textScales).map((textScale) => [
+    textScale,
+    createStyleSheet(Object.keys(fontSizes) as Variant[], (variant) => createSizeStyle(variant, textScale)),
+  ]),
+);
 
 /** All text goes through this component, which applies the font, the text size and Korean word wrap. */
 export function Typography({
@@ -30,7 +48,7 @@ export function Typography({
   style,
   ...textProps
 }: Props): ReactNode {
-  const sizeStyle = getSizeStyle(variant, useTextScale());
+  const sizeStyle = SIZE_STYLES_BY_SCALE[useTextScale()][variant];
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
@@ -38,7 +56,8 @@ export function Typography({
       style={[
         isBold ? styles.bold : styles.regular,
         isCentered && styles.centered,
-        { color: colors[color], ...sizeStyle },
+        COLOR_STYLES[color],
+        sizeStyle,
         style,
       ]}
       {...textProps}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
 import type { Tone } from '@/constants/theme';
 import type { BenefitVerdict, IncomeVerdict } from '@/engine/assessment/verdict';
+import { useTranslate } from '@/hooks/use-translate';
 
 export const VERDICT_TONES: Record<IncomeVerdict, Tone> = {
   eligible: 'success',
@@ -33,7 +33,7 @@ interface Props {
 }
 
 export function VerdictBadge({ verdict, isRuledOut }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (verdict === 'eligible' && isRuledOut)
     return <Badge tone="neutral" icon="remove-circle" label={t('verdict.incomeOnly')} />;
   return <Badge tone={VERDICT_TONES[verdict]} label={t(`verdict.${verdict}`)} />;

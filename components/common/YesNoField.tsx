@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField, type ChoiceFieldProps } from '@/components/common/ChoiceField';
+import { useTranslate } from '@/hooks/use-translate';
 
 export function YesNoField(props: Omit<ChoiceFieldProps<boolean>, 'options'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const options = [
     { value: true, label: t('answer.yes') },
     { value: false, label: t('answer.no') },

@@ -1,5 +1,4 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { IconText } from '@/components/common/IconText';
@@ -10,6 +9,7 @@ import { ReadingLabel } from '@/components/result/ReadingLabel';
 import type { BenefitStatus } from '@/engine/assessment/types';
 import { getReadingVerdict, type BenefitVerdict } from '@/engine/assessment/verdict';
 import type { CarTestRuleId } from '@/engine/rules/rule-ids';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 export interface BenefitReading {
@@ -27,7 +27,7 @@ export function BenefitCard({
   verdict: BenefitVerdict;
   readings: BenefitReading[];
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { guidance } = useRules().pack;
   const { type, income, obligation, lacksPupil } = verdict;
   return (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/common/AmountField';
 import { Card } from '@/components/common/Card';
@@ -12,6 +11,7 @@ import { hasRefusal, judgeBenefits } from '@/engine/assessment/verdict';
 import { MAX_HOUSEHOLD_SIZE } from '@/engine/household/types';
 import { parseAmount } from '@/engine/input/amount';
 import { listNearPovertySupport } from '@/engine/other-support';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeInputError } from '@/lib/text/input-errors';
 import { describeHeadline } from '@/lib/text/verdicts';
 import { useRules } from '@/services/rules/queries';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 function ManualResult({ income, householdSize }: { income: number; householdSize: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const benefitStatuses = compareWithThresholds(
     { recognizedIncome: income, medicalIncome: income },
@@ -49,7 +49,7 @@ function ManualResult({ income, householdSize }: { income: number; householdSize
 }
 
 export function ManualComparison({ input, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { householdSize, incomeText } = input;
   const income = parseAmount(incomeText);
   const hasSupportedSize = householdSize !== null && householdSize <= MAX_HOUSEHOLD_SIZE;

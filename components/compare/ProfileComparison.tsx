@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CarTestsCard } from '@/components/changes/CarTestsCard';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Notice } from '@/components/common/Notice';
 import { BenefitCard } from '@/components/compare/BenefitCard';
 import { OtherSupportCard } from '@/components/result/OtherSupportCard';
@@ -11,10 +11,12 @@ import { getBenefitStatus } from '@/engine/assessment/reading';
 import type { Reading } from '@/engine/assessment/types';
 import { getExpectedPayments, hasRefusal } from '@/engine/assessment/verdict';
 import type { BenefitType } from '@/engine/benefits';
-import { evaluateProfile, type Evaluation } from '@/engine/evaluate';
+import type { Evaluation } from '@/engine/evaluate';
 import { listOtherSupport } from '@/engine/other-support';
+import { useTranslate } from '@/hooks/use-translate';
 import { describePayment } from '@/lib/text/result-rows';
 import { describeHeadline } from '@/lib/text/verdicts';
+import { useEvaluation } from '@/services/households/evaluation';
 import type { HouseholdRecord } from '@/services/households/types';
 import { useRules } from '@/services/rules/queries';
 
@@ -37,25 +39,26 @@ function describeEntitlement(
 }
 
 export function ProfileComparison({ record }: { record: HouseholdRecord }): ReactNode {
-  const { t } = useTranslation();
-  const { pack, today } = useRules();
-  const evaluation = evaluateProfile(record, pack, today);
+  const t = useTranslate();
+  const { pack } = useRules();
+  const evaluation = useEvaluation(record);
   const { assessment, verdicts } = evaluation;
   return (
     <>
       <Notice tone="brand" title={describeHeadline(verdicts, t)} />
       {assessment.unknowns.length > 0 && <ProvisionalCard citations={pack.rules} {...evaluation} />}
       {assessment.readings.length > 1 && <CarTestsCard />}
-      {verdicts.map((verdict) => (
-        <BenefitCard
-          key={verdict.type}
-          verdict={verdict}
-          readings={assessment.readings.map((reading) => ({
-            status: getBenefitStatus(reading, verdict.type),
-            carTestRuleId: assessment.readings.length > 1 ? reading.carTestRuleId : undefined,
-            entitlement: describeEntitlement(verdict.type, reading, evaluation, t),
-          }))}
-        />
+      {verdicts.map((verdict, index) => (
+        <DeferredContent key={verdict.type} isOnScreen={index === 0}>
+          <BenefitCard
+            verdict={verdict}
+            readings={assessment.readings.map((reading) => ({
+              status: getBenefitStatus(reading, verdict.type),
+              carTestRuleId: assessment.readings.length > 1 ? reading.carTestRuleId : undefined,
+              entitlement: describeEntitlement(verdict.type, reading, evaluation, t),
+            }))}
+          />
+        </DeferredContent>
       ))}
       {hasRefusal(verdicts) && <OtherSupportCard programmes={listOtherSupport(assessment, pack)} />}
     </>

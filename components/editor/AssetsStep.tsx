@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { GlossaryLinks } from '@/components/common/GlossaryLinks';
+import { DeferredFields } from '@/components/editor/DeferredFields';
 import { ProfileAmountField, ProfileChoiceField } from '@/components/editor/ProfileFields';
 import { RareDeductions } from '@/components/editor/RareDeductions';
 import { TENURES } from '@/engine/household/profile';
 import { HOUSING_FIELDS_BY_TENURE, type ProfileFormValues } from '@/engine/profile-form/values';
+import { useTranslate } from '@/hooks/use-translate';
 
 export function AssetsStep(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tenure = useWatch<ProfileFormValues, 'tenure'>({ name: 'tenure' });
   return (
     <>
@@ -27,13 +28,15 @@ export function AssetsStep(): ReactNode {
             <ProfileAmountField key={field} name={field} field={field} />
           ))}
       </Card>
-      <Card title={t('editor.otherAssets')}>
-        <ProfileAmountField name="financial" field="financial" />
-        <ProfileAmountField name="other" field="other" />
-        <ProfileAmountField name="debts" field="debts" />
-      </Card>
-      <RareDeductions fields={['longTermSavings']} />
-      <GlossaryLinks terms={['assessedPrice', 'surrenderValue']} />
+      <DeferredFields>
+        <Card title={t('editor.otherAssets')}>
+          <ProfileAmountField name="financial" field="financial" />
+          <ProfileAmountField name="other" field="other" />
+          <ProfileAmountField name="debts" field="debts" />
+        </Card>
+        <RareDeductions fields={['longTermSavings']} />
+        <GlossaryLinks terms={['assessedPrice', 'surrenderValue']} />
+      </DeferredFields>
     </>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { navigateHome } from '@/lib/navigation';
 import { useDeleteProfile } from '@/services/households/mutations';
 
 export function DeleteProfileButton({ profileId }: { profileId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useShowToast();
   const { mutate: deleteProfile } = useDeleteProfile(() => {
     showToast(t('editor.delete.done'));

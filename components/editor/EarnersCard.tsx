@@ -1,6 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
@@ -10,11 +9,12 @@ import { RowHeading } from '@/components/editor/RowHeading';
 import { useProfileField } from '@/components/editor/use-profile-field';
 import { EARNER_GROUPS, type EarnerGroup } from '@/engine/household/types';
 import { EMPTY_EARNER, hasEarnings, type ProfileFormValues } from '@/engine/profile-form/values';
+import { useTranslate } from '@/hooks/use-translate';
 import { toggleMembership } from '@/lib/arrays';
 import { useRules } from '@/services/rules/queries';
 
 function EarnerGroupsField({ index }: { index: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { guidance } = useRules().pack;
   const { props, onChange } = useProfileField(`earners.${index}.groups`);
 
@@ -42,7 +42,7 @@ function EarnerGroupsField({ index }: { index: number }): ReactNode {
 }
 
 export function EarnersCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { fields, append, remove } = useFieldArray<ProfileFormValues, 'earners'>({ name: 'earners' });
   const { isEarning, canAddEarner } = useWatch({
     compute: ({ earners, householdSize }: ProfileFormValues) => ({

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -7,6 +6,7 @@ import { StackScreen } from '@/components/common/StackScreen';
 import { ProfileForm } from '@/components/editor/ProfileForm';
 import { toProfileFormValues } from '@/engine/profile-form/from-profile';
 import { EMPTY_PROFILE_FORM } from '@/engine/profile-form/values';
+import { useTranslate } from '@/hooks/use-translate';
 import { useDeleteDraft } from '@/services/drafts/mutations';
 import type { ProfileDraft } from '@/services/drafts/types';
 import type { HouseholdRecord } from '@/services/households/types';
@@ -21,7 +21,7 @@ interface Props {
 
 /** Offers to resume a draft if there is one, then shows the form. */
 export function ProfileEditor({ record, draft, onSaved }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const title = record?.label ?? t('households.create');
   const savedState: ProfileDraft = {
     profileId: record?.id ?? null,

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import type { FieldPathByValue } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/common/AmountField';
 import { ChoiceField, type ChoiceFieldProps } from '@/components/common/ChoiceField';
@@ -10,6 +9,7 @@ import { YesNoField } from '@/components/common/YesNoField';
 import { useProfileField } from '@/components/editor/use-profile-field';
 import type { AmountField as AmountFieldName } from '@/engine/household/amounts';
 import type { AmountText, ProfileFormValues } from '@/engine/profile-form/values';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 type Named<Value> = { name: FieldPathByValue<ProfileFormValues, Value> };
@@ -20,7 +20,7 @@ export function ProfileAmountField({
   name,
   field,
 }: Named<AmountText> & { field: AmountFieldName }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { guidance } = useRules().pack;
   const { props, onChange, onBlur } = useProfileField(name);
   return (

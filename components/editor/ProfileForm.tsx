@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
 import { StackHeader } from '@/components/common/StackHeader';
@@ -16,6 +15,7 @@ import { useDraftAutosave } from '@/components/editor/use-draft-autosave';
 import { useProfileForm } from '@/components/editor/use-profile-form';
 import { VehiclesStep } from '@/components/editor/VehiclesStep';
 import { PROFILE_STEPS } from '@/engine/profile-form/steps';
+import { useTranslate } from '@/hooks/use-translate';
 import type { ProfileDraft } from '@/services/drafts/types';
 import { useSaveProfile } from '@/services/households/mutations';
 import { useRules } from '@/services/rules/queries';
@@ -35,7 +35,7 @@ const STEP_COMPONENTS = {
 };
 
 export function ProfileForm({ title, initialState, onSaved }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const { profileId } = initialState;
   const { form, stepIndex, goToPreviousStep, goToNextStep, validateAllSteps } = useProfileForm(

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
@@ -10,6 +9,7 @@ import { useProfileField } from '@/components/editor/use-profile-field';
 import type { ProfileFlag } from '@/engine/household/profile';
 import { getImpliedFlags, resolveFlags } from '@/engine/profile-form/flags';
 import type { ProfileFormValues } from '@/engine/profile-form/values';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 /** The flags that earlier steps cannot answer come first. */
@@ -24,7 +24,7 @@ const FLAG_ORDER: ProfileFlag[] = [
 ];
 
 function WorkAbilityCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { guidance } = useRules().pack;
   const { props, onChange } = useProfileField('nobodyCanWork');
   const options = [
@@ -50,7 +50,7 @@ function WorkAbilityCard(): ReactNode {
 }
 
 export function SituationStep(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { guidance } = useRules().pack;
   const { props, onChange } = useProfileField('flags');
   const { flags, impliedFlags } = useWatch({

@@ -1,6 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { TextButton } from '@/components/common/TextButton';
@@ -8,9 +7,10 @@ import { ProfileAmountField, ProfileChoiceField } from '@/components/editor/Prof
 import { RowHeading } from '@/components/editor/RowHeading';
 import { MAX_TRANSFER_COUNT, TRANSFER_KINDS } from '@/engine/household/types';
 import { EMPTY_TRANSFER, hasAmount, type ProfileFormValues } from '@/engine/profile-form/values';
+import { useTranslate } from '@/hooks/use-translate';
 
 export function TransfersCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { fields, append, remove } = useFieldArray<ProfileFormValues, 'publicTransfers'>({
     name: 'publicTransfers',
   });

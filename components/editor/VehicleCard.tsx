@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { Choice } from '@/components/common/Choice';
@@ -13,11 +12,12 @@ import {
 import { RowHeading } from '@/components/editor/RowHeading';
 import { useProfileField } from '@/components/editor/use-profile-field';
 import { ELECTRIC_SIZES, VEHICLE_BODIES, VEHICLE_PURPOSES } from '@/engine/household/types';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 /** Asks the displacement, or the size class of an electric vehicle. */
 function EngineFields({ index }: { index: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { props, onChange } = useProfileField(`vehicles.${index}.isElectric`);
   const isElectric = props.value;
   return (
@@ -49,7 +49,7 @@ function EngineFields({ index }: { index: number }): ReactNode {
 }
 
 export function VehicleCard({ index, onRemove }: { index: number; onRemove: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { guidance } = useRules().pack;
   const row = `vehicles.${index}` as const;
   const purposeOptions = VEHICLE_PURPOSES.map((value) => ({

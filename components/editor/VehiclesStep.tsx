@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { GlossaryLinks } from '@/components/common/GlossaryLinks';
+import { DeferredFields } from '@/components/editor/DeferredFields';
 import { FollowUpQuestion } from '@/components/editor/FollowUpQuestion';
 import { ProfileChoiceField } from '@/components/editor/ProfileFields';
 import { VehicleCard } from '@/components/editor/VehicleCard';
 import { MAX_VEHICLE_COUNT } from '@/engine/household/types';
 import { EMPTY_VEHICLE, type ProfileFormValues } from '@/engine/profile-form/values';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeInputError } from '@/lib/text/input-errors';
 import { useRules } from '@/services/rules/queries';
 
 export function VehiclesStep(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { guidance } = useRules().pack;
   const showToast = useShowToast();
   const { fields, append, remove } = useFieldArray<ProfileFormValues, 'vehicles'>({ name: 'vehicles' });
@@ -40,7 +41,9 @@ export function VehiclesStep(): ReactNode {
   return (
     <>
       {fields.map(({ id }, index) => (
-        <VehicleCard key={id} index={index} onRemove={() => remove(index)} />
+        <DeferredFields key={id} isOnScreen={index === 0}>
+          <VehicleCard index={index} onRemove={() => remove(index)} />
+        </DeferredFields>
       ))}
       <FollowUpQuestion name="childrenUnder18">
         <Card>

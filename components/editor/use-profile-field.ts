@@ -1,8 +1,8 @@
 import { useController, useFormContext, type FieldPath, type FieldPathValue } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { FieldHandle } from '@/components/common/Field';
 import type { ProfileFormValues } from '@/engine/profile-form/values';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeInputError } from '@/lib/text/input-errors';
 
 export type ProfileFieldName = FieldPath<ProfileFormValues>;
@@ -18,7 +18,7 @@ interface ProfileField<Value> {
 export function useProfileField<Name extends ProfileFieldName>(
   name: Name,
 ): ProfileField<FieldPathValue<ProfileFormValues, Name>> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { clearErrors } = useFormContext<ProfileFormValues>();
   const { field, fieldState } = useController<ProfileFormValues, Name>({ name });
   const errorCode = fieldState.error?.message;

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 
 import { Notice } from '@/components/common/Notice';
 import { TextButton } from '@/components/common/TextButton';
 import { getPackYear } from '@/engine/rules/lookup';
+import { useTranslate } from '@/hooks/use-translate';
 import { selectPackText } from '@/lib/i18n';
 import { useRules } from '@/services/rules/queries';
 
-export function ChangesCard(): ReactNode {
-  const { t } = useTranslation();
+export const ChangesCard = memo(function ChangesCard(): ReactNode {
+  const t = useTranslate();
   const { pack } = useRules();
   const [firstChange] = selectPackText(pack.changes, pack.changesEn, t);
   return (
@@ -21,4 +21,4 @@ export function ChangesCard(): ReactNode {
       />
     </Notice>
   );
-}
+});

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { MenuRow } from '@/components/common/MenuRow';
+import { useTranslate } from '@/hooks/use-translate';
 import { openProfileEditor } from '@/lib/navigation';
 import { useDrafts } from '@/services/drafts/queries';
 
 /** Leads back to the latest unsaved profile. */
 export function DraftReminder(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const draft = useDrafts().data?.[0];
   if (!draft) return null;
 

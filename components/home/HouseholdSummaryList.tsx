@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { QueryFallback } from '@/components/common/QueryContent';
@@ -12,23 +11,16 @@ import { HouseholdCard } from '@/components/households/HouseholdCard';
 import { HouseholdSearch, NoSearchResults } from '@/components/households/HouseholdSearch';
 import { RecalculateAllNotice } from '@/components/result/RecalculateAllNotice';
 import { HOME_HOUSEHOLD_COUNT } from '@/constants/config';
-import { openProfileEditor } from '@/lib/navigation';
-import { useActivateHousehold } from '@/services/households/mutations';
+import { useTranslate } from '@/hooks/use-translate';
+import { openOverview, openProfileEditor } from '@/lib/navigation';
 import { useHouseholdCount, useHouseholdList } from '@/services/households/queries';
-import type { HouseholdRecord } from '@/services/households/types';
 
 /** The most urgent households, or the prompt to create the first one. */
-export function HouseholdSummaryList(): ReactNode {
-  const { t } = useTranslation();
+export const HouseholdSummaryList = memo(function HouseholdSummaryList(): ReactNode {
+  const t = useTranslate();
   const [searchText, setSearchText] = useState('');
   const { data: count, error: countError } = useHouseholdCount();
   const { data: records, error } = useHouseholdList(searchText, HOME_HOUSEHOLD_COUNT);
-  const activateHousehold = useActivateHousehold();
-
-  function handleSelect(record: HouseholdRecord): void {
-    activateHousehold(record);
-    router.navigate('/households/overview');
-  }
 
   if (count === undefined || records === undefined) return <QueryFallback error={countError ?? error} />;
 
@@ -50,7 +42,7 @@ export function HouseholdSummaryList(): ReactNode {
       </Row>
       {isSearchable && <HouseholdSearch value={searchText} onChange={setSearchText} />}
       {records.map((record) => (
-        <HouseholdCard key={record.id} record={record} onSelect={handleSelect} />
+        <HouseholdCard key={record.id} record={record} onActivate={openOverview} />
       ))}
       {records.length === 0 && searchText !== '' && <NoSearchResults onClear={() => setSearchText('')} />}
       {isSearchable && (
@@ -63,4 +55,4 @@ export function HouseholdSummaryList(): ReactNode {
       <RecalculateAllNotice />
     </>
   );
-}
+});

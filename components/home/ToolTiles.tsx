@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cardStyle } from '@/components/common/Card';
@@ -9,12 +8,13 @@ import { Typography } from '@/components/common/Typography';
 import { spacing } from '@/constants/theme';
 import { TOOLS, type ToolName } from '@/constants/tools';
 import { useIsLargeText } from '@/hooks/use-text-scale';
+import { useTranslate } from '@/hooks/use-translate';
 import { openTool } from '@/lib/navigation';
 
 const TILE_NAMES: ToolName[] = ['calculator', 'obligation', 'compare', 'checklist', 'rejection', 'whatIf'];
 
-export function ToolTiles(): ReactNode {
-  const { t } = useTranslation();
+export const ToolTiles = memo(function ToolTiles(): ReactNode {
+  const t = useTranslate();
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.grid}>
@@ -33,7 +33,7 @@ export function ToolTiles(): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

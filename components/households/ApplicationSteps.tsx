@@ -1,12 +1,13 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { MenuRow } from '@/components/common/MenuRow';
 import { Notice } from '@/components/common/Notice';
 import { DecisionDueNotice } from '@/components/visit/DecisionDueNotice';
+import { useTranslate } from '@/hooks/use-translate';
 import { openProfileEditor } from '@/lib/navigation';
 import {
   APPLICATION_STEPS,
@@ -31,7 +32,7 @@ interface Props {
 
 /** The one next step, and the list of what is done. */
 export function ApplicationSteps({ record, children }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isDone, nextStep } = getApplicationProgress(record, useRules().pack);
 
   function openStep(step: ApplicationStep): void {
@@ -52,18 +53,20 @@ export function ApplicationSteps({ record, children }: Props): ReactNode {
       )}
       {record.applicationDate && <DecisionDueNotice applicationDate={record.applicationDate} />}
       {children}
-      <Card title={t('overview.steps')}>
-        {APPLICATION_STEPS.map((step) => (
-          <MenuRow
-            key={step}
-            icon={isDone[step] ? 'checkmark' : 'ellipse-outline'}
-            tone={isDone[step] ? 'success' : 'neutral'}
-            label={t(`overview.step.${step}.name`)}
-            caption={t(isDone[step] ? 'overview.done' : 'overview.notDone')}
-            onPress={() => openStep(step)}
-          />
-        ))}
-      </Card>
+      <DeferredContent>
+        <Card title={t('overview.steps')}>
+          {APPLICATION_STEPS.map((step) => (
+            <MenuRow
+              key={step}
+              icon={isDone[step] ? 'checkmark' : 'ellipse-outline'}
+              tone={isDone[step] ? 'success' : 'neutral'}
+              label={t(`overview.step.${step}.name`)}
+              caption={t(isDone[step] ? 'overview.done' : 'overview.notDone')}
+              onPress={() => openStep(step)}
+            />
+          ))}
+        </Card>
+      </DeferredContent>
     </>
   );
 }

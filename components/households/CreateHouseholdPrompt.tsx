@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
+import { useTranslate } from '@/hooks/use-translate';
 import { openProfileEditor } from '@/lib/navigation';
 
 /** `returnsHere` makes Save come back to the current screen instead of opening the result. */
 export function CreateHouseholdPrompt({ returnsHere }: { returnsHere?: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const handlePress = (): void => openProfileEditor(null, returnsHere ? 'back' : 'result');
   return (
     <EmptyState

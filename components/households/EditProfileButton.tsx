@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
+import { useTranslate } from '@/hooks/use-translate';
 import { openProfileEditor } from '@/lib/navigation';
 
 export function EditProfileButton({ profileId }: { profileId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Button
       variant="secondary"

@@ -6,9 +6,7 @@ import { CreateHouseholdPrompt } from '@/components/households/CreateHouseholdPr
 import { HouseholdCard } from '@/components/households/HouseholdCard';
 import { HouseholdSearch, NoSearchResults } from '@/components/households/HouseholdSearch';
 import { HOME_HOUSEHOLD_COUNT, LIST_PAGE_SIZE } from '@/constants/config';
-import { useActivateHousehold } from '@/services/households/mutations';
 import { useHouseholdCount, useHouseholdList } from '@/services/households/queries';
-import type { HouseholdRecord } from '@/services/households/types';
 
 interface Props {
   title: string;
@@ -21,12 +19,6 @@ export function HouseholdDirectory({ title, onActivate }: Props): ReactNode {
   const [searchText, setSearchText] = useState('');
   const query = useHouseholdList(searchText, LIST_PAGE_SIZE);
   const { data: householdCount = 0 } = useHouseholdCount();
-  const activateHousehold = useActivateHousehold();
-
-  function handleSelect(record: HouseholdRecord): void {
-    activateHousehold(record);
-    onActivate();
-  }
 
   return (
     <>
@@ -41,7 +33,7 @@ export function HouseholdDirectory({ title, onActivate }: Props): ReactNode {
         emptyState={
           searchText ? <NoSearchResults onClear={() => setSearchText('')} /> : <CreateHouseholdPrompt />
         }
-        renderItem={(record) => <HouseholdCard record={record} onSelect={handleSelect} />}
+        renderItem={(record) => <HouseholdCard record={record} onActivate={onActivate} />}
       />
     </>
   );

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useTranslate } from '@/hooks/use-translate';
 import { useActiveHousehold, useHouseholdCount } from '@/services/households/queries';
 
 /** Names the active household and opens the switcher. Hidden unless there are several households. */
 export function HouseholdPill(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { data: record } = useActiveHousehold();
   const { data: householdCount = 0 } = useHouseholdCount();
   if (!record || householdCount < 2) return null;

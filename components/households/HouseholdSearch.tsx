@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { InputBox } from '@/components/common/InputBox';
 import { MAX_LABEL_LENGTH } from '@/engine/input/label';
+import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
   value: string;
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function HouseholdSearch({ value, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <InputBox
       aria-label={t('households.search')}
@@ -26,7 +26,7 @@ export function HouseholdSearch({ value, onChange }: Props): ReactNode {
 }
 
 export function NoSearchResults({ onClear }: { onClear: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <EmptyState
       icon="search-outline"

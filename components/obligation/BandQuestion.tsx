@@ -1,5 +1,4 @@
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
@@ -12,6 +11,7 @@ import {
   MEDICAL_EXEMPTIONS,
   OBLIGOR_BANDS,
 } from '@/engine/obligation';
+import { useTranslate } from '@/hooks/use-translate';
 import { toggleMembership } from '@/lib/arrays';
 import { useRules } from '@/services/rules/queries';
 
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function BandQuestion({ state, asksApplicantSize, error, ref, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const medicalLine = calculateMedicalLine(pack, state.applicantHouseholdSize, state.obligorHouseholdSize);
   const sizeOptions = HOUSEHOLD_SIZES.map((size) => ({

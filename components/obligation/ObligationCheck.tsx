@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Disclaimer } from '@/components/common/Disclaimer';
@@ -10,12 +9,13 @@ import { HouseholdPill } from '@/components/households/HouseholdPill';
 import { createObligationFormState, toObligationAnswers } from '@/components/obligation/form-state';
 import { ObligationOutcome } from '@/components/obligation/ObligationOutcome';
 import { ObligationQuestions } from '@/components/obligation/ObligationQuestions';
+import { useTranslate } from '@/hooks/use-translate';
 import type { HouseholdRecord } from '@/services/households/types';
 import { useSaveObligationAnswers } from '@/services/obligation/mutations';
 
 /** The questions, then the outcome. Without a household, the answers are not saved. */
 export function ObligationCheck({ record }: { record: HouseholdRecord | null }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [edits, setEdits] = useState({});
   const [isComplete, setIsComplete] = useState(Boolean(record?.obligation));
   const { mutate: saveAnswers, isPending } = useSaveObligationAnswers();

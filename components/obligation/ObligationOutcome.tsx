@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { IconText } from '@/components/common/IconText';
@@ -11,11 +10,12 @@ import { ObligationRuleList } from '@/components/obligation/ObligationRuleList';
 import { OtherSupportCard } from '@/components/result/OtherSupportCard';
 import { calculateMedicalLine, evaluateObligation, hasSpecialCircumstance } from '@/engine/obligation';
 import { useFocusOnMount } from '@/hooks/use-focus-on-mount';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 /** Leads with what to do today, so that nobody who already passes waits for the abolition. */
 export function ObligationOutcome({ state }: { state: ObligationFormState }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack, today } = useRules();
   const adviceRef = useFocusOnMount();
   const answers = toObligationAnswers(state);

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { GlossaryLinks, type GlossaryTerm } from '@/components/common/GlossaryLinks';
@@ -8,6 +7,7 @@ import { YesNoField } from '@/components/common/YesNoField';
 import { HouseholdPill } from '@/components/households/HouseholdPill';
 import { BandQuestion } from '@/components/obligation/BandQuestion';
 import { OBLIGATION_STEPS, type ObligationFormState } from '@/components/obligation/form-state';
+import { useTranslate } from '@/hooks/use-translate';
 import { useValidationFailure } from '@/hooks/use-validation-failure';
 
 interface Props {
@@ -27,7 +27,7 @@ export function ObligationQuestions({
   onChange,
   onSubmit,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [stepIndex, setStepIndex] = useState(0);
   const { hasFailed, invalidFieldRef, reportFailure, clearFailure } = useValidationFailure();
   const step = OBLIGATION_STEPS[stepIndex];

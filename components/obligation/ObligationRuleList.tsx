@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { MenuRow } from '@/components/common/MenuRow';
 import { RuleSheet } from '@/components/common/RuleSheet';
 import { selectCitations } from '@/engine/rules/lookup';
 import type { ObligationRuleId } from '@/engine/rules/rule-ids';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function ObligationRuleList({ ruleIds, medicalLine }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { obligationRules, guidance, rules } = useRules().pack;
   const [openRuleId, setOpenRuleId] = useState<ObligationRuleId | null>(null);
   const values = {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HelplineButton } from '@/components/common/HelplineButton';
 import { Notice } from '@/components/common/Notice';
 import type { IsoDate } from '@/engine/calendar';
 import { calculateAppealDeadline } from '@/engine/deadlines';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 export function AppealCountdown({ noticeDate }: { noticeDate: IsoDate }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack, today } = useRules();
   const { daysLeft, lastDay, advisedDay } = calculateAppealDeadline(noticeDate, pack, today);
 

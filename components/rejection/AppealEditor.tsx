@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -11,6 +10,7 @@ import { InputBox } from '@/components/common/InputBox';
 import { Notice } from '@/components/common/Notice';
 import { PrintButton } from '@/components/common/PrintButton';
 import { AppealCountdown } from '@/components/rejection/AppealCountdown';
+import { useTranslate } from '@/hooks/use-translate';
 import { buildAppealPage, buildAppealText } from '@/lib/print/appeal-draft';
 import { useSaveAppealText } from '@/services/rejections/mutations';
 import type { RejectionCase } from '@/services/rejections/types';
@@ -22,7 +22,7 @@ export function AppealEditor({
   rejectionCase: RejectionCase;
   label: string;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const saveAppealText = useSaveAppealText();
   const [editedText, setEditedText] = useState(rejectionCase.appealText);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);

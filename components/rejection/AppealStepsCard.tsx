@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { NumberedList } from '@/components/common/NumberedList';
 import { Typography } from '@/components/common/Typography';
 import type { BenefitType } from '@/engine/benefits';
 import { selectCitations } from '@/engine/rules/lookup';
+import { useTranslate } from '@/hooks/use-translate';
 import { listAppealSteps } from '@/lib/text/causes';
 import { describeCitations } from '@/lib/text/common';
 import { useRules } from '@/services/rules/queries';
 
 export function AppealStepsCard({ benefit }: { benefit: BenefitType }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const citations = selectCitations(
     pack.rules,

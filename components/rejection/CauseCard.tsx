@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
@@ -11,6 +10,7 @@ import { Row } from '@/components/common/Row';
 import { Typography } from '@/components/common/Typography';
 import type { Finding } from '@/engine/rejection/types';
 import { selectCitations } from '@/engine/rules/lookup';
+import { useTranslate } from '@/hooks/use-translate';
 import { explainCause, listAppealSteps } from '@/lib/text/causes';
 import { describeCitations } from '@/lib/text/common';
 import type { RejectionCase } from '@/services/rejections/types';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function CauseCard({ cause, rank, rejectionCase: { review, noticeCategory } }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const { sentence, figures } = explainCause(cause, t);
   const source = describeCitations(selectCitations(review.citations, cause.ruleIds), t);

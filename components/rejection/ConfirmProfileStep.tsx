@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { FigureTable } from '@/components/common/FigureTable';
 import { MenuRow } from '@/components/common/MenuRow';
 import { Typography } from '@/components/common/Typography';
 import { EditProfileButton } from '@/components/households/EditProfileButton';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeHousehold, listHouseholdFigures } from '@/lib/text/household';
 import type { HouseholdRecord } from '@/services/households/types';
 
 export function ConfirmProfileStep({ record }: { record: HouseholdRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <Typography color="secondary" isCentered>

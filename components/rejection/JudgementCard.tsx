@@ -1,5 +1,4 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { IconText } from '@/components/common/IconText';
@@ -9,6 +8,7 @@ import { OBLIGATION_TONES, VerdictBadge } from '@/components/common/VerdictBadge
 import { ReadingLabel } from '@/components/result/ReadingLabel';
 import { getBenefitStatus } from '@/engine/assessment/reading';
 import type { DecisionReview } from '@/engine/rejection/types';
+import { useTranslate } from '@/hooks/use-translate';
 
 interface Props extends Pick<DecisionReview, 'assessment' | 'verdict' | 'citations'> {
   title: string;
@@ -16,7 +16,7 @@ interface Props extends Pick<DecisionReview, 'assessment' | 'verdict' | 'citatio
 
 /** The refused benefit under one pack: that of the decision, or today's. */
 export function JudgementCard({ title, assessment, verdict, citations }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { readings, rulesVersion } = assessment;
   return (
     <Card

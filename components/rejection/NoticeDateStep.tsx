@@ -1,5 +1,4 @@
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { DateField } from '@/components/common/DateField';
@@ -7,6 +6,7 @@ import type { FieldHandle } from '@/components/common/Field';
 import { GlossaryLinks } from '@/components/common/GlossaryLinks';
 import { AppealCountdown } from '@/components/rejection/AppealCountdown';
 import type { NoticeFormValues, ParsedNoticeForm } from '@/engine/rejection/notice-form';
+import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
   values: NoticeFormValues;
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function NoticeDateStep({ values, parsed, isRequired, invalidFieldRef, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <Card>

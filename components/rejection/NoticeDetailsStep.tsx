@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { BENEFIT_TYPES } from '@/engine/benefits';
 import type { NoticeFormValues } from '@/engine/rejection/notice-form';
 import { CAUSE_CATEGORIES } from '@/engine/rejection/types';
+import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
   values: NoticeFormValues;
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function NoticeDetailsStep({ values, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const unknownOption = { value: 'unknown', label: t('amount.unknown') } as const;
   return (
     <>

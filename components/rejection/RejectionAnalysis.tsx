@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Choice } from '@/components/common/Choice';
 import { ConfirmButton } from '@/components/common/ConfirmButton';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Disclaimer } from '@/components/common/Disclaimer';
 import { Notice } from '@/components/common/Notice';
 import { OutdatedRulesNotice } from '@/components/common/OutdatedRulesNotice';
@@ -16,11 +16,12 @@ import { AppealStepsCard } from '@/components/rejection/AppealStepsCard';
 import { CauseCard } from '@/components/rejection/CauseCard';
 import { JudgementCard } from '@/components/rejection/JudgementCard';
 import { OtherSupportCard } from '@/components/result/OtherSupportCard';
-import { evaluateProfile } from '@/engine/evaluate';
 import { listOtherSupport } from '@/engine/other-support';
 import { isSameJudgement, recommendAction } from '@/engine/rejection/review';
 import { getRow } from '@/engine/rules/lookup';
+import { useTranslate } from '@/hooks/use-translate';
 import { navigateBack } from '@/lib/navigation';
+import { useEvaluation } from '@/services/households/evaluation';
 import type { HouseholdRecord } from '@/services/households/types';
 import { useDeleteRejectionCase, useSaveCaseClosed } from '@/services/rejections/mutations';
 import type { RejectionCase } from '@/services/rejections/types';
@@ -33,12 +34,12 @@ export function RejectionAnalysis({
   rejectionCase: RejectionCase;
   record: HouseholdRecord;
 }): ReactNode {
-  const { t } = useTranslation();
-  const { pack, today } = useRules();
+  const t = useTranslate();
+  const { pack } = useRules();
   const { mutate: saveClosed } = useSaveCaseClosed();
   const { mutate: deleteCase } = useDeleteRejectionCase(navigateBack);
   const { id, review, closed } = rejectionCase;
-  const { assessment, verdicts } = evaluateProfile(record, pack, today);
+  const { assessment, verdicts } = useEvaluation(record);
   const verdictToday = getRow(verdicts, 'type', review.verdict.type);
   const recommendation = recommendAction(review.verdict, verdictToday);
   const isUnchanged = isSameJudgement(review, { assessment, verdict: verdictToday });
@@ -58,53 +59,58 @@ export function RejectionAnalysis({
         label={t('appeal.openDraft')}
         onPress={() => router.navigate({ pathname: '/rejections/[caseId]/appeal', params })}
       />
-      <OutdatedRulesNotice />
-      {rejectionCase.stale && (
-        <Notice tone="warning" title={t('rejection.staleTitle')} message={t('rejection.staleMessage')} />
-      )}
-      {review.assessment.unknowns.length > 0 && (
-        <Notice tone="warning" title={t('provisional.title')} message={t('provisional.omitted')} />
-      )}
-      <JudgementCard title={t(isUnchanged ? 'rejection.thenAndToday' : 'rejection.atDecision')} {...review} />
-      {!isUnchanged && (
+      <DeferredContent>
+        <OutdatedRulesNotice />
+        {rejectionCase.stale && (
+          <Notice tone="warning" title={t('rejection.staleTitle')} message={t('rejection.staleMessage')} />
+        )}
+        {review.assessment.unknowns.length > 0 && (
+          <Notice tone="warning" title={t('provisional.title')} message={t('provisional.omitted')} />
+        )}
         <JudgementCard
-          title={t('rejection.today')}
-          assessment={assessment}
-          verdict={verdictToday}
-          citations={pack.rules}
+          title={t(isUnchanged ? 'rejection.thenAndToday' : 'rejection.atDecision')}
+          {...review}
         />
-      )}
-      <PageTitle>{t('cause.title')}</PageTitle>
-      {review.assessment.readings.length > 1 && (
-        <Typography color="secondary">{t('cause.twoReadings')}</Typography>
-      )}
-      {!review.causes.some(({ isSupported }) => isSupported) && (
-        <Notice tone="brand" title={t('cause.noneTitle')} message={t('cause.noneMessage')} />
-      )}
-      {review.causes.map((cause, index) => (
-        <CauseCard key={index} cause={cause} rank={index + 1} rejectionCase={rejectionCase} />
-      ))}
-      <AppealStepsCard benefit={review.verdict.type} />
-      <OtherSupportCard programmes={verdictToday.mayQualify ? [] : listOtherSupport(assessment, pack)} />
-      <Choice
-        role="checkbox"
-        label={t('rejection.closed')}
-        description={t('rejection.closedHint')}
-        isChecked={closed}
-        onPress={() => saveClosed({ id, closed: !closed })}
-      />
-      <Button
-        variant="secondary"
-        icon="refresh"
-        label={t('rejection.analyseAgain')}
-        onPress={() => router.navigate({ pathname: '/rejections/[caseId]/edit', params })}
-      />
-      <ConfirmButton
-        label={t('rejection.delete')}
-        message={t('rejection.deleteMessage')}
-        onConfirm={() => deleteCase(id)}
-      />
-      <Disclaimer />
+        {!isUnchanged && (
+          <JudgementCard
+            title={t('rejection.today')}
+            assessment={assessment}
+            verdict={verdictToday}
+            citations={pack.rules}
+          />
+        )}
+        <PageTitle>{t('cause.title')}</PageTitle>
+        {review.assessment.readings.length > 1 && (
+          <Typography color="secondary">{t('cause.twoReadings')}</Typography>
+        )}
+        {!review.causes.some(({ isSupported }) => isSupported) && (
+          <Notice tone="brand" title={t('cause.noneTitle')} message={t('cause.noneMessage')} />
+        )}
+        {review.causes.map((cause, index) => (
+          <CauseCard key={index} cause={cause} rank={index + 1} rejectionCase={rejectionCase} />
+        ))}
+        <AppealStepsCard benefit={review.verdict.type} />
+        <OtherSupportCard programmes={verdictToday.mayQualify ? [] : listOtherSupport(assessment, pack)} />
+        <Choice
+          role="checkbox"
+          label={t('rejection.closed')}
+          description={t('rejection.closedHint')}
+          isChecked={closed}
+          onPress={() => saveClosed({ id, closed: !closed })}
+        />
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('rejection.analyseAgain')}
+          onPress={() => router.navigate({ pathname: '/rejections/[caseId]/edit', params })}
+        />
+        <ConfirmButton
+          label={t('rejection.delete')}
+          message={t('rejection.deleteMessage')}
+          onConfirm={() => deleteCase(id)}
+        />
+        <Disclaimer />
+      </DeferredContent>
     </>
   );
 }

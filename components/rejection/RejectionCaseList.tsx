@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { MenuRow } from '@/components/common/MenuRow';
 import { QueryFallback } from '@/components/common/QueryContent';
 import { calculateAppealDeadline } from '@/engine/deadlines';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRejectionCases } from '@/services/rejections/queries';
 import type { RejectionCase } from '@/services/rejections/types';
 import { useRules } from '@/services/rules/queries';
 
 function RejectionCaseRow({ id, noticeDate, closed, review }: RejectionCase): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack, today } = useRules();
   const { daysLeft } = calculateAppealDeadline(noticeDate, pack, today);
   const deadline =
@@ -30,7 +30,7 @@ function RejectionCaseRow({ id, noticeDate, closed, review }: RejectionCase): Re
 }
 
 export function RejectionCaseList({ profileId }: { profileId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { data: cases, error } = useRejectionCases(profileId);
   if (error) return <QueryFallback error={error} />;
   if (!cases?.length) return null;

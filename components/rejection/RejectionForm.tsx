@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryContent, type QueryState } from '@/components/common/QueryContent';
 import { StepFlow } from '@/components/common/StepFlow';
@@ -12,6 +11,7 @@ import { NoticeDetailsStep } from '@/components/rejection/NoticeDetailsStep';
 import { RejectionCaseList } from '@/components/rejection/RejectionCaseList';
 import { parseNoticeForm, toNoticeFormValues, type NoticeFormValues } from '@/engine/rejection/notice-form';
 import { reviewDecision } from '@/engine/rejection/review';
+import { useTranslate } from '@/hooks/use-translate';
 import { useValidationFailure } from '@/hooks/use-validation-failure';
 import { openProfileEditor } from '@/lib/navigation';
 import type { HouseholdRecord } from '@/services/households/types';
@@ -30,7 +30,7 @@ interface Props {
 const STEPS = ['date', 'profile', 'notice'] as const;
 
 export function RejectionForm({ householdQuery, existingCase, onSaved }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { packs, today } = useRules();
   const [stepIndex, setStepIndex] = useState(0);
   const [values, setValues] = useState(toNoticeFormValues(existingCase));

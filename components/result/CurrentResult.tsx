@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { ToolMenu } from '@/components/common/ToolMenu';
 import { ResultDetails } from '@/components/result/ResultDetails';
-import { assessHousehold } from '@/engine/assessment/assess';
+import type { ToolName } from '@/constants/tools';
 import { listRelevantQuestions } from '@/engine/household/questions';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { openProfileEditor } from '@/lib/navigation';
+import { useEvaluation } from '@/services/households/evaluation';
 import { hasCurrentResult } from '@/services/households/progress';
 import type { HouseholdRecord } from '@/services/households/types';
 import { useSaveResults } from '@/services/results/mutations';
 import { useRules } from '@/services/rules/queries';
 
+const TOOL_NAMES: ToolName[] = ['overview', 'counterSheet', 'whatIf'];
+
 function SaveResultButton({ record }: { record: HouseholdRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const showToast = useShowToast();
   const { mutate: saveResults, isPending } = useSaveResults();
@@ -27,8 +30,9 @@ function SaveResultButton({ record }: { record: HouseholdRecord }): ReactNode {
 }
 
 export function CurrentResult({ record }: { record: HouseholdRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack, today } = useRules();
+  const { assessment } = useEvaluation(record);
   // A new year or a new pack can make a question relevant after the profile was saved.
   const hasOpenQuestion = listRelevantQuestions(record.household, pack, today).some(
     ({ isAnswered }) => !isAnswered,
@@ -42,11 +46,11 @@ export function CurrentResult({ record }: { record: HouseholdRecord }): ReactNod
       )}
       <ResultDetails
         record={record}
-        assessment={assessHousehold(record.household, pack, today)}
+        assessment={assessment}
         citations={pack.rules}
         mainAction={<SaveResultButton record={record} />}
       >
-        <ToolMenu names={['overview', 'counterSheet', 'whatIf']} />
+        <ToolMenu names={TOOL_NAMES} />
       </ResultDetails>
     </>
   );

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
@@ -9,10 +8,11 @@ import { Typography } from '@/components/common/Typography';
 import { colors, spacing } from '@/constants/theme';
 import { selectCitations } from '@/engine/rules/lookup';
 import type { Citation } from '@/engine/rules/schema';
+import { useTranslate } from '@/hooks/use-translate';
 import type { ExplainedFigure } from '@/lib/text/result-rows';
 
 function ExplainedRow({ row, citations }: { row: ExplainedFigure; citations: Citation[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const { label, caption, value, explanation, isTotal } = row;
   return (

@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
@@ -9,17 +8,18 @@ import { ReadingLabel } from '@/components/result/ReadingLabel';
 import type { ResultProps } from '@/components/result/types';
 import { colors, radii, spacing } from '@/constants/theme';
 import { getExpectedPayments } from '@/engine/assessment/verdict';
+import { useTranslate } from '@/hooks/use-translate';
 import { describePayment, describeResultAmount } from '@/lib/text/result-rows';
 import { describeHeadline } from '@/lib/text/verdicts';
 
 /** The sentence that answers, and the monthly payment under each reading. */
-export function HeadlineCard({
+export const HeadlineCard = memo(function HeadlineCard({
   label,
   assessment,
   verdicts,
   citations,
 }: ResultProps & { label: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { readings, householdSize } = assessment;
   const isProvisional = assessment.unknowns.length > 0;
   return (
@@ -61,7 +61,7 @@ export function HeadlineCard({
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.xl, backgroundColor: colors.text, borderRadius: radii.card },

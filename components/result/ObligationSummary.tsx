@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -7,6 +6,7 @@ import { IconText } from '@/components/common/IconText';
 import { Notice } from '@/components/common/Notice';
 import { OBLIGATION_TONES } from '@/components/common/VerdictBadge';
 import type { BenefitVerdict } from '@/engine/assessment/verdict';
+import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
   verdicts: BenefitVerdict[];
@@ -15,7 +15,7 @@ interface Props {
 
 /** What the support obligation means for the benefits whose income test the household may pass. */
 export function ObligationSummary({ verdicts, onOpenCheck }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const affected = verdicts.filter(
     ({ income, obligation }) => obligation !== 'notApplied' && income !== 'not',
   );

@@ -1,5 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, memo, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { FigureTable } from '@/components/common/FigureTable';
@@ -7,13 +6,17 @@ import { Notice } from '@/components/common/Notice';
 import { Typography } from '@/components/common/Typography';
 import { ReadingLabel } from '@/components/result/ReadingLabel';
 import type { ResultProps } from '@/components/result/types';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeAmountRef } from '@/lib/text/household';
 import { listRangeFigures } from '@/lib/text/verdicts';
 import { useRules } from '@/services/rules/queries';
 
 /** Says what holds despite the unknown amounts, and where to find each of them. */
-export function ProvisionalCard({ assessment: { readings, unknowns }, citations }: ResultProps): ReactNode {
-  const { t } = useTranslation();
+export const ProvisionalCard = memo(function ProvisionalCard({
+  assessment: { readings, unknowns },
+  citations,
+}: ResultProps): ReactNode {
+  const t = useTranslate();
   const { guidance } = useRules().pack;
   const names = unknowns.map((ref) => describeAmountRef(ref, t));
   return (
@@ -37,4 +40,4 @@ export function ProvisionalCard({ assessment: { readings, unknowns }, citations 
       ))}
     </Card>
   );
-}
+});

@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { MarginBar } from '@/components/common/MarginBar';
@@ -12,16 +11,17 @@ import type { ResultProps } from '@/components/result/types';
 import { getBenefitStatus } from '@/engine/assessment/reading';
 import type { Reading } from '@/engine/assessment/types';
 import { getReadingVerdict, isLivelihoodBlocked } from '@/engine/assessment/verdict';
+import { useTranslate } from '@/hooks/use-translate';
 import { listBreakdownRows, listPaymentRows } from '@/lib/text/result-rows';
 
 /** One reading in full: its breakdown, the comparison with the 생계급여 threshold and its payments. */
-export function ReadingCard({
+export const ReadingCard = memo(function ReadingCard({
   reading,
   assessment,
   verdicts,
   citations,
 }: ResultProps & { reading: Reading }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { readings, unknowns } = assessment;
   const livelihood = getBenefitStatus(reading, 'livelihood');
   const paymentRows = listPaymentRows(reading, verdicts, unknowns.length > 0, t);
@@ -49,4 +49,4 @@ export function ReadingCard({
       )}
     </Card>
   );
-}
+});

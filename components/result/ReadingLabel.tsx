@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Typography } from '@/components/common/Typography';
 import { selectCitations } from '@/engine/rules/lookup';
 import type { CarTestRuleId } from '@/engine/rules/rule-ids';
 import type { Citation } from '@/engine/rules/schema';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeCitations } from '@/lib/text/common';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 
 /** Names one of two car tests, with its source. */
 export function ReadingLabel({ ruleId, citations, isOnDark }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View accessible>
       <Typography isBold color={isOnDark ? 'inverse' : 'brandDark'}>

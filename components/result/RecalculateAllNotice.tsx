@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRecalculateOutdatedResults } from '@/services/results/mutations';
 import { useOutdatedHouseholdCount } from '@/services/results/queries';
 import { useRules } from '@/services/rules/queries';
 
 /** Shown while some household's latest saved result is stale or from older standards. */
 export function RecalculateAllNotice(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const showToast = useShowToast();
   const { data: outdatedCount } = useOutdatedHouseholdCount();

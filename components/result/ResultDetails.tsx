@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Disclaimer } from '@/components/common/Disclaimer';
 import { GlossaryLinks } from '@/components/common/GlossaryLinks';
 import { OutdatedRulesNotice } from '@/components/common/OutdatedRulesNotice';
@@ -13,10 +13,11 @@ import { ProvisionalCard } from '@/components/result/ProvisionalCard';
 import { ReadingCard } from '@/components/result/ReadingCard';
 import type { ResultProps } from '@/components/result/types';
 import type { ToolName } from '@/constants/tools';
-import { hasRefusal, judgeBenefits } from '@/engine/assessment/verdict';
-import { getCircumstances } from '@/engine/evaluate';
+import { hasRefusal } from '@/engine/assessment/verdict';
 import { listOtherSupport } from '@/engine/other-support';
+import { useTranslate } from '@/hooks/use-translate';
 import { openTool } from '@/lib/navigation';
+import { useVerdicts } from '@/services/households/evaluation';
 import { useActivateHousehold } from '@/services/households/mutations';
 import type { HouseholdRecord } from '@/services/households/types';
 import { useRules } from '@/services/rules/queries';
@@ -31,10 +32,10 @@ interface Props extends Omit<ResultProps, 'verdicts'> {
 
 /** The body of both the current and a saved result. */
 export function ResultDetails({ record, assessment, citations, mainAction, children }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { pack, today } = useRules();
+  const t = useTranslate();
+  const { pack } = useRules();
   const activateHousehold = useActivateHousehold();
-  const verdicts = judgeBenefits(assessment.readings, getCircumstances(record, pack, today));
+  const verdicts = useVerdicts(record, assessment);
   const result = { assessment, verdicts, citations };
 
   function handleOpenTool(name: ToolName): void {
@@ -48,27 +49,29 @@ export function ResultDetails({ record, assessment, citations, mainAction, child
       <OutdatedRulesNotice />
       {assessment.unknowns.length > 0 && <ProvisionalCard {...result} />}
       <ObligationSummary verdicts={verdicts} onOpenCheck={() => handleOpenTool('obligation')} />
-      {assessment.readings.map((reading) => (
-        <ReadingCard key={reading.carTestRuleId} reading={reading} {...result} />
-      ))}
-      <GlossaryLinks terms={['recognizedIncome', 'threshold', 'basicDeduction']} />
-      {mainAction}
-      <Button
-        variant="secondary"
-        icon="stats-chart-outline"
-        label={t('result.compare')}
-        onPress={() => handleOpenTool('compare')}
-      />
-      <Button
-        variant="secondary"
-        icon="document-text-outline"
-        label={t('result.checkDocuments')}
-        onPress={() => handleOpenTool('checklist')}
-      />
-      <EditProfileButton profileId={record.id} />
-      {hasRefusal(verdicts) && <OtherSupportCard programmes={listOtherSupport(assessment, pack)} />}
-      {children}
-      <Disclaimer />
+      <DeferredContent>
+        {assessment.readings.map((reading) => (
+          <ReadingCard key={reading.carTestRuleId} reading={reading} {...result} />
+        ))}
+        <GlossaryLinks terms={['recognizedIncome', 'threshold', 'basicDeduction']} />
+        {mainAction}
+        <Button
+          variant="secondary"
+          icon="stats-chart-outline"
+          label={t('result.compare')}
+          onPress={() => handleOpenTool('compare')}
+        />
+        <Button
+          variant="secondary"
+          icon="document-text-outline"
+          label={t('result.checkDocuments')}
+          onPress={() => handleOpenTool('checklist')}
+        />
+        <EditProfileButton profileId={record.id} />
+        {hasRefusal(verdicts) && <OtherSupportCard programmes={listOtherSupport(assessment, pack)} />}
+        {children}
+        <Disclaimer />
+      </DeferredContent>
     </>
   );
 }

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 
 import { RecordCard } from '@/components/common/RecordCard';
 import { listFreshnessBadges } from '@/components/result/freshness-badges';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeTimestamp } from '@/lib/text/common';
 import { describeResultAmount } from '@/lib/text/result-rows';
 import type { SavedResult } from '@/services/results/types';
 import { useRules } from '@/services/rules/queries';
 
-export function SavedResultCard({ result }: { result: SavedResult }): ReactNode {
-  const { t } = useTranslation();
+export const SavedResultCard = memo(function SavedResultCard({ result }: { result: SavedResult }): ReactNode {
+  const t = useTranslate();
   const { pack } = useRules();
   const { readings, unknowns } = result.assessment;
   const incomes = readings.map(({ recognizedIncome }) =>
@@ -27,4 +27,4 @@ export function SavedResultCard({ result }: { result: SavedResult }): ReactNode 
       onPress={() => router.navigate({ pathname: '/results/[resultId]', params: { resultId: result.id } })}
     />
   );
-}
+});

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
@@ -11,6 +10,7 @@ import { Typography } from '@/components/common/Typography';
 import { listFreshnessBadges } from '@/components/result/freshness-badges';
 import { ResultDetails } from '@/components/result/ResultDetails';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { navigateBack } from '@/lib/navigation';
 import { describeTimestamp } from '@/lib/text/common';
 import { useActivateHousehold } from '@/services/households/mutations';
@@ -22,7 +22,7 @@ import { useRules } from '@/services/rules/queries';
 
 /** Adds a current result, unless the household already has one, and opens it. */
 function RecalculateButton({ record }: { record: HouseholdRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const showToast = useShowToast();
   const activateHousehold = useActivateHousehold();
@@ -49,7 +49,7 @@ export function SavedResultDetails({
   result: SavedResult;
   record: HouseholdRecord;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const badges = listFreshnessBadges(result, useRules().pack, t);
   const { mutate: deleteResult } = useDeleteResult(navigateBack);
   return (

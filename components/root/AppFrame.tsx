@@ -1,8 +1,7 @@
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '@/constants/theme';
 
@@ -16,12 +15,12 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <View style={styles.window}>
       <StatusBar style="dark" />
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.column}>
         {children}
       </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

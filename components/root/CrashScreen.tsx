@@ -1,15 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { TabHeader } from '@/components/common/TabHeader';
 import { AppFrame } from '@/components/root/AppFrame';
+import { useTranslate } from '@/hooks/use-translate';
 import { navigateHome } from '@/lib/navigation';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   function handleRestart(): void {
     navigateHome();

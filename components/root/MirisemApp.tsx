@@ -2,7 +2,8 @@ import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Dependencies } from '@/api/dependencies';
-import { DependencyProviders } from '@/components/root/DependencyProviders';
+import { AppProviders } from '@/components/root/AppProviders';
+import { RoutePreloader } from '@/components/root/RoutePreloader';
 import { setUpPlatform } from '@/lib/platform-setup';
 
 const ROUTES = require.context('../../app');
@@ -12,8 +13,9 @@ setUpPlatform();
 /** The whole app. The production and the dev entry each render it with their own dependencies. */
 export function MirisemApp({ dependencies }: { dependencies: Dependencies }): ReactNode {
   return (
-    <DependencyProviders dependencies={dependencies}>
+    <AppProviders dependencies={dependencies}>
       <ExpoRoot context={ROUTES} />
-    </DependencyProviders>
+      <RoutePreloader routes={ROUTES} />
+    </AppProviders>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { TEXT_SIZES } from '@/constants/theme';
+import { useTranslate } from '@/hooks/use-translate';
 import { LANGUAGES } from '@/lib/i18n';
 import { useUpdateSettings } from '@/services/settings/mutations';
 import { useLanguage, useSetting } from '@/services/settings/queries';
 
 export function AppearanceCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const currentLanguage = useLanguage();
   const currentTextSize = useSetting('textSize');
   const updateSettings = useUpdateSettings();

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { IconText } from '@/components/common/IconText';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { useDeleteAllData } from '@/services/settings/mutations';
 
 export function PrivacyCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useShowToast();
   const { mutate: deleteAllData } = useDeleteAllData();
 

@@ -1,14 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { FigureTable } from '@/components/common/FigureTable';
 import { Notice } from '@/components/common/Notice';
-import type { ToastTone } from '@/components/common/ToastMessage';
 import type { RulesPack } from '@/engine/rules/schema';
-import { useShowToast } from '@/hooks/use-show-toast';
+import { useShowToast, type ToastTone } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeTimestamp } from '@/lib/text/common';
 import { useCheckForRulesUpdate } from '@/services/rules/mutations';
 import { useRules } from '@/services/rules/queries';
@@ -25,7 +24,7 @@ function getOutcomeTone({ status }: UpdateOutcome): ToastTone {
 }
 
 export function RulesUpdateCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack } = useRules();
   const showToast = useShowToast();
   const lastCheckAt = useSetting('lastUpdateCheckAt');

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -7,13 +6,14 @@ import { DateField } from '@/components/common/DateField';
 import { TextButton } from '@/components/common/TextButton';
 import { DecisionDueNotice } from '@/components/visit/DecisionDueNotice';
 import { EMPTY_DATE_INPUT, parsePastDate, toDateInput, type DateInput } from '@/engine/input/date';
+import { useTranslate } from '@/hooks/use-translate';
 import { useSaveApplicationDate } from '@/services/households/mutations';
 import type { HouseholdRecord } from '@/services/households/types';
 import { useRules } from '@/services/rules/queries';
 
 /** Saves the day of application as soon as it is a valid date, and shows when the decision is due. */
 export function ApplicationDateCard({ record }: { record: HouseholdRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { today } = useRules();
   const [input, setInput] = useState(toDateInput(record.applicationDate));
   const { mutate: saveDate, isError } = useSaveApplicationDate();

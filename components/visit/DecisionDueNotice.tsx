@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
 import type { IsoDate } from '@/engine/calendar';
 import { calculateDecisionDeadline } from '@/engine/deadlines';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 export function DecisionDueNotice({ applicationDate }: { applicationDate: IsoDate }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack, today } = useRules();
   const { dueDate, latestDate } = calculateDecisionDeadline(applicationDate, pack);
   const isOverdue = today > dueDate;

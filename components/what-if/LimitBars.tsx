@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/common/Row';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, spacing } from '@/constants/theme';
-import type { BenefitLimit } from '@/engine/what-if';
+import type { BenefitLimit } from '@/engine/assessment/qualifying-range';
+import { useTranslate } from '@/hooks/use-translate';
 import { listRangeFigures } from '@/lib/text/verdicts';
 
 /** One bar for each benefit on the chart's wage axis, which ends where the benefit does. */
 export function LimitBars({ limits, maxWage }: { limits: BenefitLimit[]; maxWage: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View role="list" style={styles.list}>
       {listRangeFigures(limits, t).map(({ label, value }, index) => {

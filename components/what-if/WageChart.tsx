@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Svg, { Line, Polygon } from 'react-native-svg';
 
 import { Row } from '@/components/common/Row';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { WagePoint } from '@/engine/what-if';
+import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
   curve: WagePoint[];
@@ -25,7 +25,7 @@ const DRAG_START_DISTANCE = 8;
 
 /** Wage against wage plus benefits. A dashed line marks the wage at which each benefit ends. */
 export function WageChart({ curve, limitAmounts, selectedPoint, onSelect }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [layoutWidth, setLayoutWidth] = useState(WIDTH);
   const maxWage = curve[curve.length - 1].wage;
   const maxTotal = Math.max(...curve.map(({ total }) => total));
@@ -46,36 +46,38 @@ export function WageChart({ curve, limitAmounts, selectedPoint, onSelect }: Prop
   return (
     <View accessible role="img" aria-label={t('whatIf.chartDescription')} style={styles.chart}>
       <Typography variant="caption">{t('whatIf.verticalAxis', { amount: maxTotal })}</Typography>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} onLayout={({ nativeEvent }) => setLayoutWidth(nativeEvent.layout.width)}>
-          <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
-            <Polygon
-              points={`${curve.map(({ wage, total }) => `${toX(wage)},${toY(total)}`).join(' ')} ${baseline}`}
-              fill={colors.brand}
-            />
-            <Polygon points={`${WIDTH},${toY(maxWage)} ${baseline}`} fill={colors.inverseSecondary} />
-            {limitAmounts.map((amount, index) => (
-              <Line
-                key={index}
-                x1={toX(amount)}
-                x2={toX(amount)}
-                y1={0}
-                y2={HEIGHT}
-                stroke={colors.text}
-                strokeDasharray="3 3"
+      <GestureHandlerRootView style={styles.plot}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View collapsable={false} onLayout={({ nativeEvent }) => setLayoutWidth(nativeEvent.layout.width)}>
+            <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
+              <Polygon
+                points={`${curve.map(({ wage, total }) => `${toX(wage)},${toY(total)}`).join(' ')} ${baseline}`}
+                fill={colors.brand}
               />
-            ))}
-          </Svg>
-          {selectedPoint.wage <= maxWage && (
-            <View
-              style={[
-                styles.marker,
-                { left: `${(selectedPoint.wage / maxWage) * 100}%`, top: toY(selectedPoint.total) },
-              ]}
-            />
-          )}
-        </View>
-      </GestureDetector>
+              <Polygon points={`${WIDTH},${toY(maxWage)} ${baseline}`} fill={colors.inverseSecondary} />
+              {limitAmounts.map((amount, index) => (
+                <Line
+                  key={index}
+                  x1={toX(amount)}
+                  x2={toX(amount)}
+                  y1={0}
+                  y2={HEIGHT}
+                  stroke={colors.text}
+                  strokeDasharray="3 3"
+                />
+              ))}
+            </Svg>
+            {selectedPoint.wage <= maxWage && (
+              <View
+                style={[
+                  styles.marker,
+                  { left: `${(selectedPoint.wage / maxWage) * 100}%`, top: toY(selectedPoint.total) },
+                ]}
+              />
+            )}
+          </View>
+        </GestureDetector>
+      </GestureHandlerRootView>
       <Row isSpread>
         <Typography variant="caption">{t('whatIf.horizontalAxis', { amount: 0 })}</Typography>
         <Typography variant="caption">{t('whatIf.horizontalAxis', { amount: maxWage })}</Typography>
@@ -86,6 +88,7 @@ export function WageChart({ curve, limitAmounts, selectedPoint, onSelect }: Prop
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
+  plot: { height: HEIGHT },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AmountField } from '@/components/common/AmountField';
@@ -7,6 +6,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, spacing } from '@/constants/theme';
 import { WAGE_STEP } from '@/engine/what-if';
+import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
   text: string;
@@ -22,7 +22,7 @@ const STEPS = [
 
 /** The wage as text, with two buttons that can be tapped in quick succession. */
 export function WageControl({ text, error, onChangeText, onStep }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <AmountField

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Typography } from '@/components/common/Typography';
 import { LimitBars } from '@/components/what-if/LimitBars';
 import { WageChart } from '@/components/what-if/WageChart';
 import { calculateWagePoints, listLimitAmounts, type WhatIfReading } from '@/engine/what-if';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeBenefits } from '@/lib/text/common';
 
 interface Props {
@@ -18,7 +19,7 @@ interface Props {
 }
 
 export function WageScenarioCard({ reading, label, wage, onSelectWage }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { scenario, curve, wageLimits } = reading;
   const limitAmounts = listLimitAmounts(wageLimits);
   const [point] = calculateWagePoints(scenario, [wage]);
@@ -43,21 +44,23 @@ export function WageScenarioCard({ reading, label, wage, onSelectWage }: Props):
             : t('whatIf.noneKept')}
         </Typography>
       </View>
-      {limitAmounts.length > 0 && (
-        <>
-          <WageChart
-            curve={curve}
-            limitAmounts={limitAmounts}
-            selectedPoint={point}
-            onSelect={onSelectWage}
-          />
-          <Typography variant="caption">{t('whatIf.legend')}</Typography>
-        </>
-      )}
-      <Typography role="heading" aria-level={3} isBold>
-        {t('whatIf.wageLimits')}
-      </Typography>
-      <LimitBars limits={wageLimits} maxWage={curve[curve.length - 1].wage} />
+      <DeferredContent>
+        {limitAmounts.length > 0 && (
+          <>
+            <WageChart
+              curve={curve}
+              limitAmounts={limitAmounts}
+              selectedPoint={point}
+              onSelect={onSelectWage}
+            />
+            <Typography variant="caption">{t('whatIf.legend')}</Typography>
+          </>
+        )}
+        <Typography role="heading" aria-level={3} isBold>
+          {t('whatIf.wageLimits')}
+        </Typography>
+        <LimitBars limits={wageLimits} maxWage={curve[curve.length - 1].wage} />
+      </DeferredContent>
     </Card>
   );
 }

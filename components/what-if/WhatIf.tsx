@@ -1,5 +1,4 @@
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
@@ -11,17 +10,18 @@ import { WhatIfResults } from '@/components/what-if/WhatIfResults';
 import { listUnknownAmounts } from '@/engine/household/amounts';
 import { EARNER_GROUPS, type EarnerGroup } from '@/engine/household/types';
 import { exploreWhatIf } from '@/engine/what-if';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeAmount } from '@/lib/text/common';
 import type { HouseholdRecord } from '@/services/households/types';
 import { useRules } from '@/services/rules/queries';
 
 export function WhatIf({ record }: { record: HouseholdRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pack, today } = useRules();
   const { household, flags } = record;
   const likelyGroup = flags.elderly || flags.disabled ? 'seniorOrDisabled' : 'general';
   const [earner, setEarner] = useState<number | EarnerGroup>(household.earners.length > 0 ? 0 : likelyGroup);
-  const readings = exploreWhatIf(record, earner, pack, today);
+  const readings = useMemo(() => exploreWhatIf(record, earner, pack, today), [earner, pack, record, today]);
 
   const currentEarners = household.earners.map(({ earned }, index) => ({
     value: index,

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { FigureTable } from '@/components/common/FigureTable';
 import { Typography } from '@/components/common/Typography';
 import { ReadingLabel } from '@/components/result/ReadingLabel';
@@ -10,6 +10,7 @@ import { WageScenarioCard } from '@/components/what-if/WageScenarioCard';
 import { groupDigits, parseAmount, WON_PER_MAN } from '@/engine/input/amount';
 import { MAX_AMOUNT } from '@/engine/money';
 import type { WhatIfReading } from '@/engine/what-if';
+import { useTranslate } from '@/hooks/use-translate';
 import { describeInputError } from '@/lib/text/input-errors';
 import { listRangeFigures } from '@/lib/text/verdicts';
 import { useRules } from '@/services/rules/queries';
@@ -20,7 +21,7 @@ interface Props {
 }
 
 export function WhatIfResults({ readings, currentWage }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { rules } = useRules().pack;
   const [text, setText] = useState(groupDigits(currentWage));
   // While the text is unreadable, the chart stays at the last wage that was readable.
@@ -59,19 +60,21 @@ export function WhatIfResults({ readings, currentWage }: Props): ReactNode {
           onSelectWage={(amount) => selectWage(Math.round(amount / WON_PER_MAN) * WON_PER_MAN)}
         />
       ))}
-      {readings.map(({ savingsLimits, noWorkSavingsLimits }, index) => (
-        <Card key={index} title={t('whatIf.savingsLimits')}>
-          {labels[index]}
-          <Typography variant="caption">{t('whatIf.savingsHint')}</Typography>
-          <FigureTable figures={listRangeFigures(savingsLimits, t)} />
-          {noWorkSavingsLimits && (
-            <>
-              <Typography isBold>{t('whatIf.ifNobodyCanWork')}</Typography>
-              <FigureTable figures={listRangeFigures(noWorkSavingsLimits, t)} />
-            </>
-          )}
-        </Card>
-      ))}
+      <DeferredContent>
+        {readings.map(({ savingsLimits, noWorkSavingsLimits }, index) => (
+          <Card key={index} title={t('whatIf.savingsLimits')}>
+            {labels[index]}
+            <Typography variant="caption">{t('whatIf.savingsHint')}</Typography>
+            <FigureTable figures={listRangeFigures(savingsLimits, t)} />
+            {noWorkSavingsLimits && (
+              <>
+                <Typography isBold>{t('whatIf.ifNobodyCanWork')}</Typography>
+                <FigureTable figures={listRangeFigures(noWorkSavingsLimits, t)} />
+              </>
+            )}
+          </Card>
+        ))}
+      </DeferredContent>
     </>
   );
 }

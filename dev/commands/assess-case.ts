@@ -7,7 +7,7 @@ import { evaluateObligation, MEDICAL_EXEMPTIONS, OBLIGOR_BANDS } from '@/engine/
 import { dateSchema } from '@/engine/rules/field-schemas';
 import type { RulesPack } from '@/engine/rules/schema';
 import { selectPack } from '@/engine/rules/select';
-import { i18n } from '@/lib/i18n';
+import { TRANSLATORS } from '@/lib/i18n';
 import { describeInputError } from '@/lib/text/input-errors';
 import { z } from 'zod/v3';
 
@@ -38,9 +38,8 @@ const caseSchema = z
   });
 
 function describeIssues({ issues }: z.ZodError): string {
-  const t = i18n.getFixedT('en');
   return issues
-    .map(({ path, message }) => `${path.join('.') || 'case'}: ${describeInputError(message, t)}`)
+    .map(({ path, message }) => `${path.join('.') || 'case'}: ${describeInputError(message, TRANSLATORS.en)}`)
     .join('; ');
 }
 

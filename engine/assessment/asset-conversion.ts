@@ -1,15 +1,10 @@
 import type { ExactComponent, PropertyClassOperands } from '@/engine/assessment/types';
+import type { VehicleTotals } from '@/engine/assessment/vehicle-allocation';
 import type { Household } from '@/engine/household/types';
 import { applyRate, minExact, roundDown, subtractClamped, toExact, type ExactWon } from '@/engine/money';
 import { getRegionClass, getRow } from '@/engine/rules/lookup';
 import type { RuleId } from '@/engine/rules/rule-ids';
 import type { RulesPack } from '@/engine/rules/schema';
-
-export interface VehicleTotals {
-  reducedRateValue: number;
-  fullRateValue: number;
-  fullRateCount: number;
-}
 
 export interface AssetConversion {
   assets: ExactComponent<'assetConversion'>;

@@ -17,6 +17,7 @@ import type { RulesPack } from '@/engine/rules/schema';
 
 export interface AssessedIncome {
   components: ExactComponent[];
+  total: ExactWon;
   /** The assessed income for 의료급여, whose general earned deduction differs. */
   medicalTotal: ExactWon;
 }
@@ -139,5 +140,9 @@ export function assessIncome(household: Household, pack: RulesPack): AssessedInc
   const medicalEarned = sumExact(
     household.earners.map((earner) => countEarnings(earner, medicalEarnedDeductionRate, pack).amount),
   );
-  return { components, medicalTotal: subtractClamped(medicalEarned + other.amount, expenses) };
+  return {
+    components,
+    total: subtractClamped(earned.amount + other.amount, expenses),
+    medicalTotal: subtractClamped(medicalEarned + other.amount, expenses),
+  };
 }

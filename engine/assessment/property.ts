@@ -1,11 +1,11 @@
-import {
-  convertAssets,
-  type AssetConversion,
-  type VehicleTotals,
-} from '@/engine/assessment/asset-conversion';
+import { convertAssets, type AssetConversion } from '@/engine/assessment/asset-conversion';
 import type { ExactComponent, RuleContext, VehicleTreatment } from '@/engine/assessment/types';
-import { listAllocations, type Allocation } from '@/engine/assessment/vehicle-allocation';
-import { listReliefTests, selectReliefOptions, type ReliefTest } from '@/engine/assessment/vehicle-relief';
+import {
+  planVehicleRelief,
+  type ReliefCandidate,
+  type ReliefPlan,
+} from '@/engine/assessment/vehicle-allocation';
+import { selectReliefOptions, type ReliefTest } from '@/engine/assessment/vehicle-relief';
 import type { Household, Vehicle } from '@/engine/household/types';
 import { applyRate, toExact, type ExactWon } from '@/engine/money';
 import type { RulesPack } from '@/engine/rules/schema';
@@ -15,9 +15,8 @@ export interface AssessedProperty {
   total: ExactWon;
 }
 
-interface Candidate {
-  allocation: Allocation;
-  vehicleTotals: VehicleTotals;
+interface EvaluatedCandidate {
+  candidate: ReliefCandidate;
   conversion: AssetConversion;
   total: ExactWon;
 }
@@ -26,37 +25,18 @@ function getVehicleRate(treatment: VehicleTreatment, { vehicleRules }: RulesPack
   return { excluded: 0, reduced: vehicleRules.relaxedRate, full: vehicleRules.generalRate }[treatment];
 }
 
-function sumVehicles(vehicles: Vehicle[], allocation: Allocation): VehicleTotals {
-  const totals = { reducedRateValue: 0, fullRateValue: 0, fullRateCount: 0 };
-  allocation.forEach((relief, index) => {
-    if (relief === null) {
-      totals.fullRateValue += vehicles[index].valueKrw;
-      totals.fullRateCount += 1;
-    } else if (relief.treatment === 'reduced') {
-      totals.reducedRateValue += vehicles[index].valueKrw;
-    }
-  });
-  return totals;
-}
-
-function evaluateAllocation(household: Household, allocation: Allocation, pack: RulesPack): Candidate {
-  const vehicleTotals = sumVehicles(household.vehicles, allocation);
-  const conversion = convertAssets(household, vehicleTotals, pack);
+function evaluateCandidate(
+  household: Household,
+  candidate: ReliefCandidate,
+  pack: RulesPack,
+): EvaluatedCandidate {
+  const conversion = convertAssets(household, candidate, pack);
   const total =
     conversion.assets.amount +
     conversion.vehicleOffset.amount +
-    applyRate(toExact(vehicleTotals.reducedRateValue), getVehicleRate('reduced', pack)) +
-    applyRate(toExact(vehicleTotals.fullRateValue), getVehicleRate('full', pack));
-  return { allocation, vehicleTotals, conversion, total };
-}
-
-/** Lowest total first. Ties go to the allocation that relieves more vehicles, then excludes more. */
-function compareCandidates(left: Candidate, right: Candidate): number {
-  return (
-    Number(left.total - right.total) ||
-    left.vehicleTotals.fullRateCount - right.vehicleTotals.fullRateCount ||
-    left.vehicleTotals.reducedRateValue - right.vehicleTotals.reducedRateValue
-  );
+    applyRate(toExact(candidate.reducedRateValue), pack.vehicleRules.relaxedRate) +
+    applyRate(toExact(candidate.fullRateValue), pack.vehicleRules.generalRate);
+  return { candidate, conversion, total };
 }
 
 function createVehicleComponent(
@@ -89,19 +69,20 @@ function createVehicleComponent(
 }
 
 /** Converts property to monthly income, with the vehicle relief allocated so that the total is lowest. */
-export function assessProperty(household: Household, context: RuleContext): AssessedProperty {
-  const { vehicles } = household;
+export function assessProperty(
+  household: Household,
+  context: RuleContext,
+  plan: ReliefPlan = planVehicleRelief(household, context),
+): AssessedProperty {
   const { pack } = context;
-  const testsByVehicle = vehicles.map((vehicle) => listReliefTests(vehicle, household, context));
-  const allocations = listAllocations(vehicles, testsByVehicle.map(selectReliefOptions), pack.vehicleRelief);
-  const { allocation, conversion, total } = allocations
-    .map((candidate) => evaluateAllocation(household, candidate, pack))
-    .reduce((best, candidate) => (compareCandidates(candidate, best) < 0 ? candidate : best));
+  const { candidate, conversion, total } = plan.candidates
+    .map((option) => evaluateCandidate(household, option, pack))
+    .reduce((lowest, option) => (option.total < lowest.total ? option : lowest));
 
   const components = [
     conversion.assets,
-    ...vehicles.map((vehicle, index) =>
-      createVehicleComponent(vehicle, index, allocation[index], testsByVehicle[index], pack),
+    ...household.vehicles.map((vehicle, index) =>
+      createVehicleComponent(vehicle, index, candidate.allocation[index], plan.testsByVehicle[index], pack),
     ),
   ];
   if (conversion.vehicleOffset.amount < 0n) components.push(conversion.vehicleOffset);

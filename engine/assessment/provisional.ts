@@ -1,13 +1,14 @@
 import { calculateHousingSupport } from '@/engine/assessment/payments';
 import {
-  findQualifyingRange,
+  findBenefitLimits,
   getBestCaseAmount,
   getWorstCaseAmount,
   isDeduction,
+  type BenefitLimit,
 } from '@/engine/assessment/qualifying-range';
 import { calculateReading, getBenefitStatus } from '@/engine/assessment/reading';
-import type { QualifyingRange, Reading, RuleContext } from '@/engine/assessment/types';
-import type { BenefitType } from '@/engine/benefits';
+import type { Reading, RuleContext } from '@/engine/assessment/types';
+import { BENEFIT_TYPES } from '@/engine/benefits';
 import { replaceAmount, type AmountRef } from '@/engine/household/amounts';
 import type { Household } from '@/engine/household/types';
 
@@ -21,6 +22,25 @@ function listBestCases(household: Household, unknowns: AmountRef[], context: Rul
     .sort((left, right) => left.recognizedIncome - right.recognizedIncome);
 }
 
+/** With several unknowns, finds what holds whatever they are. */
+function compareExtremes(
+  household: Household,
+  unknowns: AmountRef[],
+  bestCases: Reading[],
+  context: RuleContext,
+): BenefitLimit[] {
+  const worstHousehold = unknowns.reduce(
+    (current, ref) => replaceAmount(current, ref, getWorstCaseAmount(ref)),
+    household,
+  );
+  const worstCase = calculateReading(worstHousehold, context);
+  return BENEFIT_TYPES.map((type) => {
+    const isEligible = (reading: Reading): boolean => getBenefitStatus(reading, type).status === 'eligible';
+    if (isEligible(worstCase)) return { type, range: { kind: 'always' } };
+    return { type, range: { kind: bestCases.some(isEligible) ? 'depends' : 'never' } };
+  });
+}
+
 /**
  * Calculates the reading of `household`, in which each of `unknowns` is 0, and adds what holds over
  * all values that they could take. The payments become upper bounds.
@@ -32,25 +52,20 @@ export function calculateProvisionalReading(
 ): Reading {
   const reading = calculateReading(household, context);
   const bestCases = listBestCases(household, unknowns, context);
-  const worstCase = calculateReading(
-    unknowns.reduce((current, ref) => replaceAmount(current, ref, getWorstCaseAmount(ref)), household),
-    context,
-  );
-
-  const findRange = (type: BenefitType): QualifyingRange => {
-    if (unknowns.length === 1) return findQualifyingRange(household, unknowns[0], type, context);
-    const isEligible = (candidate: Reading): boolean =>
-      getBenefitStatus(candidate, type).status === 'eligible';
-    if (isEligible(worstCase)) return { kind: 'always' };
-    return { kind: bestCases.some(isEligible) ? 'depends' : 'never' };
-  };
+  const limits =
+    unknowns.length === 1
+      ? findBenefitLimits(household, unknowns[0], context)
+      : compareExtremes(household, unknowns, bestCases, context);
 
   const isRentUnknown = unknowns.some(({ field }) => field === 'monthlyRent' || field === 'deposit');
   const rentBelowCap = Math.max(0, reading.housing.rentCap - reading.housing.actualRent);
   const monthlyRent = household.monthlyRent + (isRentUnknown ? rentBelowCap : 0);
   return {
     ...reading,
-    benefitStatuses: reading.benefitStatuses.map((status) => ({ ...status, range: findRange(status.type) })),
+    benefitStatuses: reading.benefitStatuses.map((status, index) => ({
+      ...status,
+      range: limits[index].range,
+    })),
     livelihoodPayment: bestCases[0].livelihoodPayment,
     housing: calculateHousingSupport(
       bestCases[0].recognizedIncome,

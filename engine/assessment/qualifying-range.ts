@@ -1,8 +1,10 @@
-import { getMonthlyTuition, sumWorkIncome } from '@/engine/assessment/income';
+import { assessIncome, getMonthlyTuition, sumWorkIncome } from '@/engine/assessment/income';
 import { assessProperty } from '@/engine/assessment/property';
-import { calculateReading, getBenefitStatus } from '@/engine/assessment/reading';
+import { sumIncomes } from '@/engine/assessment/reading';
+import { selectIncome, type Incomes } from '@/engine/assessment/thresholds';
 import type { QualifyingRange, RuleContext } from '@/engine/assessment/types';
-import type { BenefitType } from '@/engine/benefits';
+import { planVehicleRelief } from '@/engine/assessment/vehicle-allocation';
+import { BENEFIT_TYPES, type BenefitType } from '@/engine/benefits';
 import {
   isPropertyAmount,
   replaceAmount,
@@ -11,7 +13,13 @@ import {
 } from '@/engine/household/amounts';
 import type { Household } from '@/engine/household/types';
 import { MAX_AMOUNT, roundDown } from '@/engine/money';
+import { getThreshold } from '@/engine/rules/lookup';
 import type { RulesPack } from '@/engine/rules/schema';
+
+export interface BenefitLimit {
+  type: BenefitType;
+  range: QualifyingRange;
+}
 
 /** More of these lowers recognized income. */
 const DEDUCTION_FIELDS: AmountField[] = [
@@ -40,28 +48,60 @@ export function getWorstCaseAmount(ref: AmountRef): number {
   return isDeduction(ref) ? 0 : MAX_AMOUNT;
 }
 
-/** Finds, by bisection on the engine, the values of the amount at `ref` that pass the income test. */
-export function findQualifyingRange(
+/** Returns the household's incomes as a function of the amount at `ref`. The rest is computed once. */
+function createIncomeFunction(
   household: Household,
   ref: AmountRef,
-  type: BenefitType,
   context: RuleContext,
-): QualifyingRange {
-  const fixedProperty = isPropertyAmount(ref) ? undefined : assessProperty(household, context);
-  const isEligibleAt = (amount: number): boolean => {
-    const reading = calculateReading(replaceAmount(household, ref, amount), context, fixedProperty);
-    return getBenefitStatus(reading, type).status === 'eligible';
-  };
-
-  let passingAmount = getBestCaseAmount(household, ref, context.pack);
-  let failingAmount = getWorstCaseAmount(ref);
-  if (!isEligibleAt(passingAmount)) return { kind: 'never' };
-  if (isEligibleAt(failingAmount)) return { kind: 'always' };
-
-  while (Math.abs(failingAmount - passingAmount) > 1) {
-    const midpoint = Math.floor((passingAmount + failingAmount) / 2);
-    if (isEligibleAt(midpoint)) passingAmount = midpoint;
-    else failingAmount = midpoint;
+): (amount: number) => Incomes {
+  const plan = planVehicleRelief(household, context);
+  if (!isPropertyAmount(ref)) {
+    const property = assessProperty(household, context, plan);
+    return (amount) =>
+      sumIncomes(assessIncome(replaceAmount(household, ref, amount), context.pack), property);
   }
-  return { kind: isDeduction(ref) ? 'atLeast' : 'atMost', amount: passingAmount };
+  const income = assessIncome(household, context.pack);
+  const fixedPlan = ref.field === 'vehicleValue' ? undefined : plan;
+  return (amount) =>
+    sumIncomes(income, assessProperty(replaceAmount(household, ref, amount), context, fixedPlan));
+}
+
+/** Bisects between an amount that passes and one that fails, and returns the last that passes. */
+function findLastPassingAmount(
+  passingAmount: number,
+  failingAmount: number,
+  isEligibleAt: (amount: number) => boolean,
+): number {
+  if (Math.abs(failingAmount - passingAmount) <= 1) return passingAmount;
+  const midpoint = Math.floor((passingAmount + failingAmount) / 2);
+  return isEligibleAt(midpoint)
+    ? findLastPassingAmount(midpoint, failingAmount, isEligibleAt)
+    : findLastPassingAmount(passingAmount, midpoint, isEligibleAt);
+}
+
+/** Finds, for each benefit, the values of the amount at `ref` that pass its income test. */
+export function findBenefitLimits(
+  household: Household,
+  ref: AmountRef,
+  context: RuleContext,
+): BenefitLimit[] {
+  const calculateIncomes = createIncomeFunction(household, ref, context);
+  const bestAmount = getBestCaseAmount(household, ref, context.pack);
+  const worstAmount = getWorstCaseAmount(ref);
+  // The four searches start with the same midpoints.
+  const incomesByAmount = new Map<number, Incomes>();
+
+  return BENEFIT_TYPES.map((type): BenefitLimit => {
+    const threshold = getThreshold(context.pack, household.householdSize, type);
+    const isEligibleAt = (amount: number): boolean => {
+      const incomes = incomesByAmount.get(amount) ?? calculateIncomes(amount);
+      incomesByAmount.set(amount, incomes);
+      return selectIncome(incomes, type) <= threshold;
+    };
+    if (!isEligibleAt(bestAmount)) return { type, range: { kind: 'never' } };
+    if (isEligibleAt(worstAmount)) return { type, range: { kind: 'always' } };
+
+    const amount = findLastPassingAmount(bestAmount, worstAmount, isEligibleAt);
+    return { type, range: { kind: isDeduction(ref) ? 'atLeast' : 'atMost', amount } };
+  });
 }

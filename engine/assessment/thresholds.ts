@@ -1,5 +1,5 @@
 import type { BenefitStatus, ThresholdStatus } from '@/engine/assessment/types';
-import { BENEFIT_TYPES } from '@/engine/benefits';
+import { BENEFIT_TYPES, type BenefitType } from '@/engine/benefits';
 import { applyRate, toExact } from '@/engine/money';
 import { getThreshold } from '@/engine/rules/lookup';
 import type { RulesPack } from '@/engine/rules/schema';
@@ -7,6 +7,10 @@ import type { RulesPack } from '@/engine/rules/schema';
 export interface Incomes {
   recognizedIncome: number;
   medicalIncome: number;
+}
+
+export function selectIncome(incomes: Incomes, type: BenefitType): number {
+  return type === 'medical' ? incomes.medicalIncome : incomes.recognizedIncome;
 }
 
 function getThresholdStatus(income: number, threshold: number, pack: RulesPack): ThresholdStatus {
@@ -20,7 +24,7 @@ export function compareWithThresholds(
   pack: RulesPack,
 ): BenefitStatus[] {
   return BENEFIT_TYPES.map((type) => {
-    const income = type === 'medical' ? incomes.medicalIncome : incomes.recognizedIncome;
+    const income = selectIncome(incomes, type);
     const threshold = getThreshold(pack, householdSize, type);
     return { type, income, threshold, status: getThresholdStatus(income, threshold, pack) };
   });

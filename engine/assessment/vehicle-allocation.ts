@@ -1,9 +1,33 @@
-import type { ReliefSlot, ReliefTest } from '@/engine/assessment/vehicle-relief';
-import type { Vehicle } from '@/engine/household/types';
+import { removeDominated } from '@/engine/assessment/dominance';
+import type { RuleContext } from '@/engine/assessment/types';
+import {
+  listReliefTests,
+  selectReliefOptions,
+  type ReliefSlot,
+  type ReliefTest,
+} from '@/engine/assessment/vehicle-relief';
+import type { Household, Vehicle } from '@/engine/household/types';
 import type { RulesPack } from '@/engine/rules/schema';
 
 /** The relief given to each vehicle, by vehicle index. Null means the full rate. */
-export type Allocation = (ReliefTest | null)[];
+type Allocation = (ReliefTest | null)[];
+
+export interface VehicleTotals {
+  reducedRateValue: number;
+  fullRateValue: number;
+  fullRateCount: number;
+}
+
+export interface ReliefCandidate extends VehicleTotals {
+  allocation: Allocation;
+}
+
+/** Depends on the vehicles only, not on the household's other property. */
+export interface ReliefPlan {
+  testsByVehicle: ReliefTest[][];
+  /** The allocations that could give the lowest total. Which one does depends on the other property. */
+  candidates: ReliefCandidate[];
+}
 
 type ReliefLimits = RulesPack['vehicleRelief'];
 
@@ -35,7 +59,7 @@ function relieveMotorcycles(
 }
 
 /** Lists every way to share the household's relief slots among its vehicles. */
-export function listAllocations(
+function listAllocations(
   vehicles: Vehicle[],
   optionsByVehicle: ReliefTest[][],
   limits: ReliefLimits,
@@ -55,4 +79,38 @@ export function listAllocations(
   }
   if (!vehicles.some(({ body }) => body === 'motorcycle')) return allocations;
   return allocations.map((allocation) => relieveMotorcycles(allocation, vehicles, optionsByVehicle, limits));
+}
+
+function toCandidate(vehicles: Vehicle[], allocation: Allocation): ReliefCandidate {
+  const candidate = { allocation, reducedRateValue: 0, fullRateValue: 0, fullRateCount: 0 };
+  allocation.forEach((relief, index) => {
+    if (relief === null) {
+      candidate.fullRateValue += vehicles[index].valueKrw;
+      candidate.fullRateCount += 1;
+    } else if (relief.treatment === 'reduced') {
+      candidate.reducedRateValue += vehicles[index].valueKrw;
+    }
+  });
+  return candidate;
+}
+
+/** True when `left` gives at most the total of `right`, whatever the household's other property. */
+function isAtLeastAsGood(left: VehicleTotals, right: VehicleTotals): boolean {
+  return (
+    left.fullRateCount <= right.fullRateCount &&
+    left.fullRateValue <= right.fullRateValue &&
+    left.fullRateValue + left.reducedRateValue <= right.fullRateValue + right.reducedRateValue
+  );
+}
+
+export function planVehicleRelief(household: Household, context: RuleContext): ReliefPlan {
+  const { vehicles } = household;
+  const testsByVehicle = vehicles.map((vehicle) => listReliefTests(vehicle, household, context));
+  const allocations = listAllocations(
+    vehicles,
+    testsByVehicle.map(selectReliefOptions),
+    context.pack.vehicleRelief,
+  );
+  const candidates = allocations.map((allocation) => toCandidate(vehicles, allocation));
+  return { testsByVehicle, candidates: removeDominated(candidates, isAtLeastAsGood) };
 }

@@ -1,3 +1,4 @@
+import { removeDominated } from '@/engine/assessment/dominance';
 import type { RuleContext, VehicleCondition } from '@/engine/assessment/types';
 import {
   checkDisplacement,
@@ -134,12 +135,6 @@ function isAtLeastAsGood(left: ReliefTest, right: ReliefTest): boolean {
 
 /** Keeps the passed tests that are worth choosing between. */
 export function selectReliefOptions(tests: ReliefTest[]): ReliefTest[] {
-  let options: ReliefTest[] = [];
-  for (const test of tests) {
-    const isPassed = test.conditions.every(({ passed }) => passed);
-    if (isPassed && !options.some((option) => isAtLeastAsGood(option, test))) {
-      options = [...options.filter((option) => !isAtLeastAsGood(test, option)), test];
-    }
-  }
-  return options;
+  const passedTests = tests.filter(({ conditions }) => conditions.every(({ passed }) => passed));
+  return removeDominated(passedTests, isAtLeastAsGood);
 }

@@ -1,7 +1,7 @@
 import type { BenefitType } from '@/engine/benefits';
 import { getYear } from '@/engine/calendar';
 import type { Area, RegionClass } from '@/engine/household/types';
-import { applyRate, roundHalfUp, toExact } from '@/engine/money';
+import { calculateShare } from '@/engine/money';
 import type { RuleId } from '@/engine/rules/rule-ids';
 import type { CarTest, Citation, RulesPack } from '@/engine/rules/schema';
 
@@ -22,7 +22,7 @@ export function getMedianIncome(pack: RulesPack, householdSize: number): number 
 
 /** Every share of a median is rounded half up to the won, as in the published tables. */
 export function getMedianShare(pack: RulesPack, householdSize: number, rate: number): number {
-  return roundHalfUp(applyRate(toExact(getMedianIncome(pack, householdSize)), rate));
+  return calculateShare(getMedianIncome(pack, householdSize), rate);
 }
 
 export function getThreshold(pack: RulesPack, householdSize: number, type: BenefitType): number {

@@ -3,14 +3,14 @@ import { getAppealRoute } from '@/engine/rejection/review';
 import type { DecisionReview, Finding, RejectionNotice } from '@/engine/rejection/types';
 import { selectCitations } from '@/engine/rules/lookup';
 import type { RuleId } from '@/engine/rules/rule-ids';
-import { i18n } from '@/lib/i18n';
+import { i18n, TRANSLATORS } from '@/lib/i18n';
 import type { PrintablePage } from '@/lib/print/page';
 import { describeTransferNames } from '@/lib/text/causes';
 import { describeCitations, type Figure } from '@/lib/text/common';
 import { describeAmountRef } from '@/lib/text/household';
 
 // An appeal is for the office, so it is Korean whatever the app's language.
-const t = i18n.getFixedT('ko');
+const t = TRANSLATORS.ko;
 const tPrint = i18n.getFixedT('ko', 'print');
 
 const APPEAL_FONT_SIZE_PT = 10.5;

@@ -7,7 +7,7 @@ import { listCounterQuestions } from '@/engine/counter-questions';
 import { evaluateProfile } from '@/engine/evaluate';
 import { selectCitations } from '@/engine/rules/lookup';
 import type { RulesPack } from '@/engine/rules/schema';
-import { i18n } from '@/lib/i18n';
+import { i18n, TRANSLATORS } from '@/lib/i18n';
 import type { PageSection, PrintablePage } from '@/lib/print/page';
 import { describeCitations } from '@/lib/text/common';
 import { describeHousehold, listHouseholdFigures } from '@/lib/text/household';
@@ -16,7 +16,7 @@ import { describeCarTest } from '@/lib/text/vehicles';
 import { describeHeadline } from '@/lib/text/verdicts';
 
 // The sheet is for the clerk, so it is Korean whatever the app's language.
-const t = i18n.getFixedT('ko');
+const t = TRANSLATORS.ko;
 const tPrint = i18n.getFixedT('ko', 'print');
 
 const MAX_FONT_SIZE_PT = 11;

@@ -2,6 +2,8 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -36,11 +38,21 @@ export function useActiveHousehold(): UseQueryResult<HouseholdRecord | null> {
   });
 }
 
+function findCachedHousehold(queryClient: QueryClient, profileId: string): HouseholdRecord | undefined {
+  const entries = queryClient.getQueriesData<HouseholdRecord | null>({
+    queryKey: HOUSEHOLD_KEY,
+    stale: false,
+  });
+  return entries.map(([, record]) => record).find((record) => record?.id === profileId) ?? undefined;
+}
+
 export function useHousehold(profileId: string | null): UseQueryResult<HouseholdRecord | null> {
+  const queryClient = useQueryClient();
   const { database } = useDependencies();
   return useQuery({
     queryKey: [...HOUSEHOLD_KEY, 'byId', profileId],
     queryFn: () => readHousehold(database, profileId),
+    initialData: () => (profileId === null ? null : findCachedHousehold(queryClient, profileId)),
   });
 }
 

@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import type { Database } from '@/api/database/database';
 import { useDependencies } from '@/api/dependencies';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useTranslate } from '@/hooks/use-translate';
 import { RECORDS_KEY } from '@/services/records/queries';
 
 export type Mutation<Input = void, Output = void> = UseMutationResult<Output, Error, Input>;
@@ -17,7 +17,7 @@ interface MutationCallbacks<Input> {
 
 /** Returns the handler that tells the user that a write failed. */
 export function useWriteErrorHandler(): () => void {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useShowToast();
   return () => showToast(t('storage.writeFailed'), 'danger');
 }

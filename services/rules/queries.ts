@@ -1,4 +1,4 @@
-import { useSuspenseQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import { useDependencies } from '@/api/dependencies';
@@ -8,12 +8,12 @@ import type { DownloadedPacks, Rules } from '@/services/rules/types';
 
 export const RulesContext = createContext<Rules | null>(null);
 
-export function useDownloadedPacks(): DownloadedPacks {
+export function useDownloadedPacks(): UseQueryResult<DownloadedPacks> {
   const { keyValueStore, getCurrentTime } = useDependencies();
-  return useSuspenseQuery({
+  return useQuery({
     queryKey: [DOWNLOADED_PACKS_KEY],
     queryFn: () => readDownloadedPacks(keyValueStore, getKoreanDate(getCurrentTime())),
-  }).data;
+  });
 }
 
 export function useRules(): Rules {

@@ -1,19 +1,18 @@
-import { useSuspenseQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 
 import { useDependencies } from '@/api/dependencies';
 import type { Language } from '@/lib/i18n';
 import { readSettings, SETTINGS_KEY } from '@/services/settings/api';
-import type { Settings } from '@/services/settings/types';
+import { DEFAULT_SETTINGS, type Settings } from '@/services/settings/types';
 
-/** Suspends only on the first read, while the splash screen is up. */
-export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+export function useSettings(): UseQueryResult<Settings> {
   const { keyValueStore } = useDependencies();
-  return useSuspenseQuery({
-    queryKey: [SETTINGS_KEY],
-    queryFn: () => readSettings(keyValueStore),
-    select: (settings) => settings[key],
-  }).data;
+  return useQuery({ queryKey: [SETTINGS_KEY], queryFn: () => readSettings(keyValueStore) });
+}
+
+export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+  return (useSettings().data ?? DEFAULT_SETTINGS)[key];
 }
 
 /** The chosen language. Without a choice, a Korean device gets Korean and any other gets English. */

@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/common/StackScreen';
 import { OwnedRecordContent } from '@/components/households/OwnedRecordContent';
 import { AppealEditor } from '@/components/rejection/AppealEditor';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRejectionCase } from '@/services/rejections/queries';
 
 export default function AppealDraftScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const query = useRejectionCase(useLocalSearchParams<{ caseId: string }>().caseId);
   return (
     <StackScreen title={t('appeal.draftTitle')}>

@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '@/components/common/StackHeader';
 import { OwnedRecordContent } from '@/components/households/OwnedRecordContent';
 import { RejectionForm } from '@/components/rejection/RejectionForm';
+import { useTranslate } from '@/hooks/use-translate';
 import { navigateBack } from '@/lib/navigation';
 import { useRejectionCase } from '@/services/rejections/queries';
 
 export default function EditRejectionCaseScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const query = useRejectionCase(useLocalSearchParams<{ caseId: string }>().caseId);
   return (
     <>

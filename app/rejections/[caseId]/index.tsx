@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/common/StackScreen';
 import { OwnedRecordContent } from '@/components/households/OwnedRecordContent';
 import { RejectionAnalysis } from '@/components/rejection/RejectionAnalysis';
+import { useTranslate } from '@/hooks/use-translate';
 import { useRejectionCase } from '@/services/rejections/queries';
 
 export default function RejectionCaseScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const query = useRejectionCase(useLocalSearchParams<{ caseId: string }>().caseId);
   return (
     <StackScreen title={t('tool.rejection.title')}>

@@ -1,0 +1,13 @@
+import { createContext, use } from 'react';
+
+export type ToastTone = 'success' | 'warning' | 'danger';
+export type ShowToast = (message: string, tone?: ToastTone) => void;
+
+export const ShowToastContext = createContext<ShowToast | null>(null);
+
+/** A new toast replaces the visible one. */
+export function useShowToast(): ShowToast {
+  const showToast = use(ShowToastContext);
+  if (!showToast) throw new Error('useShowToast was called outside ShowToastContext');
+  return showToast;
+}
