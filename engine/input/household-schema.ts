@@ -29,6 +29,7 @@ export type InputError =
   | AmountError
   | DateError
   | DisplacementError
+  | 'amountRequired'
   | 'choiceRequired'
   | 'decisionAfterNotice'
   | 'displacementRequired'
@@ -49,7 +50,7 @@ type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
 /** Accepts typed text or a JSON integer. A missing key is blank text. */
 function createTextSchema<Value>(parse: Parser<Value>): Schema<Value> {
   return z
-    .union([z.string(), z.number().int()])
+    .union([z.string(), z.number().int('fraction')])
     .default('')
     .transform((input, context) => {
       const parsed = parse(String(input));

@@ -52,7 +52,9 @@ function listFormIssues({ label, tenure, vehicles }: ProfileFormValues): FieldIs
   const parsedLabel = parseLabel(label);
   if (!parsedLabel.ok) issues.push({ path: 'label', error: parsedLabel.error });
   if (tenure === null) issues.push({ path: 'tenure', error: 'choiceRequired' });
-  vehicles.forEach(({ isElectric, electricSize }, index) => {
+  vehicles.forEach(({ isElectric, electricSize, valueKrw }, index) => {
+    // Blank means "none" elsewhere, but a vehicle always has a value.
+    if (valueKrw?.trim() === '') issues.push({ path: `vehicles.${index}.valueKrw`, error: 'amountRequired' });
     if (isElectric && electricSize === null) {
       issues.push({ path: `vehicles.${index}.electricSize`, error: 'choiceRequired' });
     }

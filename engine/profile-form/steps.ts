@@ -34,7 +34,7 @@ export const PROFILE_STEPS: ProfileStep[] = [
 const ROW_FIELDS = [
   ['earned', 'business', 'groups'],
   ['amount', 'kind'],
-  ['electricSize', 'cc', 'valueKrw', 'modelYear', 'isRegisteredEarlier', 'seats'],
+  ['valueKrw', 'modelYear', 'electricSize', 'cc', 'isRegisteredEarlier', 'seats'],
 ];
 const FIELD_ORDER: string[] = [...PROFILE_STEPS.flatMap(({ fields }) => fields), ...ROW_FIELDS.flat()];
 

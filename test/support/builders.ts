@@ -109,3 +109,7 @@ export function editPack(edit) {
   edit(pack);
   return pack;
 }
+
+export function buildNotice(overrides = {}) {
+  return { noticeDate: TODAY, decisionDate: null, benefit: null, noticeCategory: null, ...overrides };
+}

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { createDatabase } from '@/api/database/database';
 import { readHousehold, saveProfile } from '@/services/households/api';
 import { saveObligationAnswers } from '@/services/obligation/api';
@@ -32,4 +34,9 @@ export function createMemoryStore(entries = {}) {
     setItem: async (key, value) => void (entries[key] = value),
     multiRemove: async (keys) => keys.forEach((key) => delete entries[key]),
   };
+}
+
+/** A database written by the release that introduced `formatVersion`. */
+export function readDatabaseFixture(formatVersion) {
+  return readFileSync(`test/fixtures/database-v${formatVersion}.sqlite`);
 }
