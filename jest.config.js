@@ -11,7 +11,7 @@ function createScreenProject(platform) {
     testMatch: ['<rootDir>/test/screens/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|@gluestack-ui|standard-navigation|nanoid))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|@gluestack-ui|standard-navigation|nanoid|react-error-boundary))',
       '/node_modules/react-native-worklets/plugin/',
     ],
   };

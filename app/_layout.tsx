@@ -2,11 +2,12 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppFrame } from '@/components/root/AppFrame';
-import { RulesProvider } from '@/components/root/RulesProvider';
+import { renderWithErrorBoundary, RootCrash } from '@/components/root/CrashScreen';
+import { DroppedPackToast } from '@/components/root/DroppedPackToast';
 import { ToastHost } from '@/components/root/ToastHost';
 import { colors } from '@/constants/theme';
 
-export { CrashScreen as ErrorBoundary } from '@/components/root/CrashScreen';
+export const ErrorBoundary = RootCrash;
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -15,11 +16,10 @@ const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: co
 export default function RootLayout(): ReactNode {
   return (
     <ToastHost>
-      <RulesProvider>
-        <AppFrame>
-          <Stack screenOptions={SCREEN_OPTIONS} />
-        </AppFrame>
-      </RulesProvider>
+      <DroppedPackToast />
+      <AppFrame>
+        <Stack screenLayout={renderWithErrorBoundary} screenOptions={SCREEN_OPTIONS} />
+      </AppFrame>
     </ToastHost>
   );
 }

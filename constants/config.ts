@@ -6,7 +6,7 @@ export const MAX_PACK_BYTES = 512 * 1024;
 
 export const DATABASE_NAME = 'mirisem.db';
 export const DATABASE_OPEN_TIMEOUT_MS = 15_000;
-export const FONT_LOAD_TIMEOUT_MS = 3_000;
+export const SPLASH_TIMEOUT_MS = 3_000;
 
 /** Home lists this many households. With more, it adds search and a link to the full list. */
 export const HOME_HOUSEHOLD_COUNT = 4;

@@ -5,10 +5,14 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { TabHeader } from '@/components/common/TabHeader';
 import { HouseholdPill } from '@/components/households/HouseholdPill';
-import { colors, fonts, fontSizes, MAX_BAR_TEXT_SCALE, sizes, spacing } from '@/constants/theme';
+import { renderWithErrorBoundary } from '@/components/root/CrashScreen';
+import { colors, fonts, fontSizes, sizes, spacing } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useTextScale } from '@/hooks/use-text-scale';
 import { useTranslate } from '@/hooks/use-translate';
+
+/** The largest at which four labels fit across a 320-point screen. */
+const MAX_LABEL_SCALE = 1.15;
 
 const TABS = [
   { name: 'index', icon: 'home' },
@@ -20,13 +24,14 @@ const TABS = [
 export default function TabsLayout(): ReactNode {
   const t = useTranslate();
   const paddingBottom = useBottomPadding();
-  const fontSize = fontSizes.caption * Math.min(useTextScale(), MAX_BAR_TEXT_SCALE);
+  const fontSize = fontSizes.caption * Math.min(useTextScale(), MAX_LABEL_SCALE);
   return (
     <>
       <TabHeader>
         <HouseholdPill />
       </TabHeader>
       <Tabs
+        screenLayout={renderWithErrorBoundary}
         screenOptions={{
           headerShown: false,
           sceneStyle: styles.scene,

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
 import { MissingContent } from '@/components/common/MissingContent';
 import { QueryFallback } from '@/components/common/QueryContent';
@@ -20,12 +20,15 @@ export default function EditHouseholdScreen(): ReactNode {
   const updateSettings = useUpdateSettings();
   const showToast = useShowToast();
 
-  function handleSaved(savedProfileId: string): void {
-    updateSettings({ activeProfileId: savedProfileId });
-    showToast(t('editor.saved'));
-    if (afterSave === 'back') navigateBack();
-    else router.replace('/results/current');
-  }
+  const handleSaved = useCallback(
+    (savedProfileId: string) => {
+      updateSettings({ activeProfileId: savedProfileId });
+      showToast(t('editor.saved'));
+      if (afterSave === 'back') navigateBack();
+      else router.replace('/results/current');
+    },
+    [afterSave, showToast, t, updateSettings],
+  );
 
   const isMissing = profileId !== null && record === null;
   if (record === undefined || drafts === undefined || isMissing) {

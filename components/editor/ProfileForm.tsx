@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { memo, type ReactNode } from 'react';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
 
 import { Notice } from '@/components/common/Notice';
 import { StackHeader } from '@/components/common/StackHeader';
@@ -15,6 +15,7 @@ import { useDraftAutosave } from '@/components/editor/use-draft-autosave';
 import { useProfileForm } from '@/components/editor/use-profile-form';
 import { VehiclesStep } from '@/components/editor/VehiclesStep';
 import { PROFILE_STEPS } from '@/engine/profile-form/steps';
+import type { ProfileFormValues } from '@/engine/profile-form/values';
 import { useTranslate } from '@/hooks/use-translate';
 import type { ProfileDraft } from '@/services/drafts/types';
 import { useSaveProfile } from '@/services/households/mutations';
@@ -34,7 +35,24 @@ const STEP_COMPONENTS = {
   situation: SituationStep,
 };
 
-export function ProfileForm({ title, initialState, onSaved }: Props): ReactNode {
+interface StepFieldsProps {
+  form: UseFormReturn<ProfileFormValues>;
+  name: keyof typeof STEP_COMPONENTS;
+}
+
+const StepFields = memo(function StepFields({ form, name }: StepFieldsProps): ReactNode {
+  const StepContent = STEP_COMPONENTS[name];
+  return (
+    <FormProvider {...form}>
+      <RelevantQuestionsProvider>
+        <StepContent />
+      </RelevantQuestionsProvider>
+    </FormProvider>
+  );
+});
+
+/** Memoized, because the screen above renders again each time the draft is stored. */
+export const ProfileForm = memo(function ProfileForm({ title, initialState, onSaved }: Props): ReactNode {
   const t = useTranslate();
   const { pack } = useRules();
   const { profileId } = initialState;
@@ -46,7 +64,6 @@ export function ProfileForm({ title, initialState, onSaved }: Props): ReactNode 
   const { mutate: saveProfile, isPending, isSuccess, isError } = useSaveProfile();
 
   const { name } = PROFILE_STEPS[stepIndex];
-  const StepContent = STEP_COMPONENTS[name];
   const isLastStep = stepIndex === PROFILE_STEPS.length - 1;
   const isSaving = isPending || isSuccess;
 
@@ -74,15 +91,11 @@ export function ProfileForm({ title, initialState, onSaved }: Props): ReactNode 
       >
         {isError && <Notice tone="danger" title={t('editor.saveFailed')} />}
         {hasDraftFailed && !isError && <Notice isAlert tone="warning" title={t('draft.writeFailed')} />}
-        <FormProvider {...form}>
-          <RelevantQuestionsProvider>
-            <StepContent />
-          </RelevantQuestionsProvider>
-        </FormProvider>
+        <StepFields form={form} name={name} />
         {profileId !== null && (stepIndex === 0 || isLastStep) && (
           <DeleteProfileButton profileId={profileId} />
         )}
       </StepFlow>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import type { ProfileFormValues } from '@/engine/profile-form/values';
@@ -13,17 +13,13 @@ export function useDraftAutosave(
   profileId: string | null,
   stepIndex: number,
 ): boolean {
-  const saveDraft = useSaveDraft();
-  const [hasFailed, setHasFailed] = useState(false);
+  const { save: saveDraft, hasFailed } = useSaveDraft();
   const isEdited = useRef(false);
 
   useEffect(() => {
     function writeDraft(): void {
       isEdited.current = true;
-      saveDraft({ profileId, stepIndex, formValues: form.getValues() }).then(
-        () => setHasFailed(false),
-        () => setHasFailed(true),
-      );
+      saveDraft({ profileId, stepIndex, formValues: form.getValues() });
     }
     if (isEdited.current) writeDraft();
 

@@ -9,33 +9,34 @@ import { Field } from '@/components/common/Field';
 import { InputBox } from '@/components/common/InputBox';
 import { Notice } from '@/components/common/Notice';
 import { PrintButton } from '@/components/common/PrintButton';
+import { QueryContent } from '@/components/common/QueryContent';
 import { AppealCountdown } from '@/components/rejection/AppealCountdown';
 import { useTranslate } from '@/hooks/use-translate';
 import { buildAppealPage, buildAppealText } from '@/lib/print/appeal-draft';
 import { useSaveAppealText } from '@/services/rejections/mutations';
+import { useAppealText } from '@/services/rejections/queries';
 import type { RejectionCase } from '@/services/rejections/types';
 
-export function AppealEditor({
-  rejectionCase,
-  label,
-}: {
+interface Props {
   rejectionCase: RejectionCase;
   label: string;
-}): ReactNode {
+}
+
+function AppealTextEditor({
+  rejectionCase,
+  label,
+  storedText,
+}: Props & { storedText: string | null }): ReactNode {
   const t = useTranslate();
-  const saveAppealText = useSaveAppealText();
-  const [editedText, setEditedText] = useState(rejectionCase.appealText);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const { save: saveAppealText, hasFailed: hasSaveFailed } = useSaveAppealText();
+  const [editedText, setEditedText] = useState(storedText);
   const { id, review } = rejectionCase;
   const text = editedText ?? buildAppealText(rejectionCase, review);
 
   /** Null goes back to the generated text. */
   function handleChange(appealText: string | null): void {
     setEditedText(appealText);
-    saveAppealText({ id, appealText }).then(
-      () => setHasSaveFailed(false),
-      () => setHasSaveFailed(true),
-    );
+    saveAppealText({ id, appealText });
   }
 
   return (
@@ -76,6 +77,15 @@ export function AppealEditor({
       )}
       <Disclaimer />
     </>
+  );
+}
+
+export function AppealEditor(props: Props): ReactNode {
+  const query = useAppealText(props.rejectionCase.id);
+  return (
+    <QueryContent query={query}>
+      {(storedText) => <AppealTextEditor storedText={storedText} {...props} />}
+    </QueryContent>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/common/Typography';
 import { selectCitations } from '@/engine/rules/lookup';
@@ -19,7 +19,7 @@ interface Props {
 export function ReadingLabel({ ruleId, citations, isOnDark }: Props): ReactNode {
   const t = useTranslate();
   return (
-    <View accessible>
+    <View accessible style={styles.label}>
       <Typography isBold color={isOnDark ? 'inverse' : 'brandDark'}>
         {t(`carTest.name.${ruleId}`)}
       </Typography>
@@ -31,3 +31,7 @@ export function ReadingLabel({ ruleId, citations, isOnDark }: Props): ReactNode 
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { maxWidth: '100%' },
+});

@@ -2,38 +2,34 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { DependenciesContext, type Dependencies } from '@/api/dependencies';
+import { RulesProvider } from '@/components/root/RulesProvider';
+import { useStartup } from '@/components/root/use-startup';
 import { textScales } from '@/constants/theme';
-import { useFontsReady } from '@/hooks/use-fonts-ready';
 import { TextScaleContext } from '@/hooks/use-text-scale';
 import { TranslatorContext } from '@/hooks/use-translate';
 import { i18n, TRANSLATORS } from '@/lib/i18n';
 import { createQueryClient } from '@/lib/query-client';
-import { useHouseholdCount } from '@/services/households/queries';
-import { useDownloadedPacks } from '@/services/rules/queries';
-import { useLanguage, useSettings } from '@/services/settings/queries';
+import { useLanguage, useSetting } from '@/services/settings/queries';
 
 interface Props {
   dependencies: Dependencies;
   children: ReactNode;
 }
 
-/** Renders nothing until fonts, settings and packs are loaded, then applies the language and text size. */
+/** Renders nothing during start-up, then applies the language and text size. */
 function StartupGate({ children }: { children: ReactNode }): ReactNode {
-  // Starts to open the database meanwhile. Screens show their own state if that is slow or fails.
-  useHouseholdCount();
-  const areFontsReady = useFontsReady();
-  const { isFetched: arePacksRead } = useDownloadedPacks();
-  const { data: settings } = useSettings();
+  const hasStarted = useStartup();
+  const textSize = useSetting('textSize');
   const language = useLanguage();
 
   useEffect(() => {
     void i18n.changeLanguage(language);
   }, [language]);
 
-  if (!areFontsReady || !arePacksRead || !settings) return null;
+  if (!hasStarted) return null;
   return (
     <TranslatorContext value={TRANSLATORS[language]}>
-      <TextScaleContext value={textScales[settings.textSize]}>{children}</TextScaleContext>
+      <TextScaleContext value={textScales[textSize]}>{children}</TextScaleContext>
     </TranslatorContext>
   );
 }
@@ -44,7 +40,9 @@ export function AppProviders({ dependencies, children }: Props): ReactNode {
   return (
     <DependenciesContext value={dependencies}>
       <QueryClientProvider client={queryClient}>
-        <StartupGate>{children}</StartupGate>
+        <RulesProvider>
+          <StartupGate>{children}</StartupGate>
+        </RulesProvider>
       </QueryClientProvider>
     </DependenciesContext>
   );

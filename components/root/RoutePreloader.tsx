@@ -1,8 +1,10 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+const PRELOAD_INTERVAL_MS = 20;
+
 /**
- * Evaluates the screens' modules, one in each idle period, while no read is under way.
+ * Evaluates the screens' modules, one at a time, while no read is under way.
  * The first tap on a screen then does not wait for its code.
  */
 export function RoutePreloader({ routes }: { routes: ReturnType<typeof require.context> }): null {
@@ -11,11 +13,11 @@ export function RoutePreloader({ routes }: { routes: ReturnType<typeof require.c
 
   useEffect(() => {
     if (isReading || pendingPaths.length === 0) return;
-    const handle = requestIdleCallback(() => {
+    const timer = setTimeout(() => {
       routes(pendingPaths[0]);
       setPendingPaths(pendingPaths.slice(1));
-    });
-    return () => cancelIdleCallback(handle);
+    }, PRELOAD_INTERVAL_MS);
+    return () => clearTimeout(timer);
   }, [isReading, pendingPaths, routes]);
 
   return null;

@@ -8,6 +8,7 @@ import { evaluateProfile } from '@/engine/evaluate';
 import { selectCitations } from '@/engine/rules/lookup';
 import type { RulesPack } from '@/engine/rules/schema';
 import { i18n, TRANSLATORS } from '@/lib/i18n';
+import { selectOnePageFontSize } from '@/lib/print/font-size';
 import type { PageSection, PrintablePage } from '@/lib/print/page';
 import { describeCitations } from '@/lib/text/common';
 import { describeHousehold, listHouseholdFigures } from '@/lib/text/household';
@@ -18,11 +19,6 @@ import { describeHeadline } from '@/lib/text/verdicts';
 // The sheet is for the clerk, so it is Korean whatever the app's language.
 const t = TRANSLATORS.ko;
 const tPrint = i18n.getFixedT('ko', 'print');
-
-const MAX_FONT_SIZE_PT = 11;
-
-/** The number of table rows that fill an A4 page, multiplied by their font size in points. */
-const PAGE_CAPACITY = 440;
 
 function buildBenefitSection({ readings }: Assessment, verdicts: BenefitVerdict[]): PageSection {
   const figures = verdicts.map(({ type, income, obligation, lacksPupil }) => {
@@ -78,18 +74,6 @@ function buildQuestionSection(source: ChecklistSource, assessment: Assessment, p
   return { heading: tPrint('sheet.questions'), items };
 }
 
-/** Estimates the height of `sections` in rows, and picks the largest type that fits on one page. */
-function selectFontSize(sections: PageSection[]): number {
-  const headerAndFooterRows = 5;
-  const sectionRows = sections.map(({ isHalfWidth, text, figures = [], items = [] }) =>
-    isHalfWidth
-      ? (2 + 1.2 * (figures.length + items.length)) / 2
-      : 2 + (text ? 2 : 0) + figures.length + 1.8 * items.length,
-  );
-  const rowCount = sectionRows.reduce((total, rows) => total + rows, headerAndFooterRows);
-  return Math.min(MAX_FONT_SIZE_PT, Math.floor((PAGE_CAPACITY / rowCount) * 10) / 10);
-}
-
 /** Builds the one page to take to the office. */
 export function buildCounterSheet(source: ChecklistSource, pack: RulesPack, today: IsoDate): PrintablePage {
   const { assessment, verdicts } = evaluateProfile(source, pack, today);
@@ -110,6 +94,6 @@ export function buildCounterSheet(source: ChecklistSource, pack: RulesPack, toda
     subtitle: `${source.label} · ${tPrint('sheet.subtitle', { date: today, version: pack.version })}`,
     sections,
     footer: t('disclaimer.text'),
-    fontSizePt: selectFontSize(sections),
+    fontSizePt: selectOnePageFontSize(sections),
   };
 }

@@ -36,8 +36,7 @@ h2 { margin: 0 0 0.3em; padding-bottom: 0.15em; font-size: 1.1em; border-bottom:
 p { margin: 0.2em 0; white-space: pre-wrap; }
 main { columns: 2; column-gap: 2em; }
 section { padding-top: 0.9em; column-span: all; }
-section.half { column-span: none; }
-section.half h2 { break-after: avoid; }
+section.half { column-span: none; break-inside: avoid; }
 .figure { display: flex; justify-content: space-between; gap: 1em; padding: 0.15em 0; break-inside: avoid;
   border-bottom: 0.5pt solid ${colors.inverseSecondary}; }
 .figure b { text-align: right; }

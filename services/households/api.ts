@@ -11,6 +11,7 @@ import { deleteDraftRow } from '@/services/drafts/api';
 import { writeEntryRows } from '@/services/households/entry-rows';
 import {
   buildRecordQuery,
+  parseFirstRecord,
   parseRecordRow,
   RECORD_BY_ID_QUERY,
   type RecordRow,
@@ -70,8 +71,7 @@ export async function readHousehold(
   database: Database,
   profileId: string | null,
 ): Promise<HouseholdRecord | null> {
-  const [row] = await database.queryRows<RecordRow>(RECORD_BY_ID_QUERY, [profileId]);
-  return row ? parseRecordRow(row) : null;
+  return parseFirstRecord(await database.queryRows<RecordRow>(RECORD_BY_ID_QUERY, [profileId]));
 }
 
 /** Reads the household `preferredId`, or the newest one if there is no such household. */
@@ -79,27 +79,28 @@ export async function readActiveHousehold(
   database: Database,
   preferredId: string | null,
 ): Promise<HouseholdRecord | null> {
-  const [row] = await database.queryRows<RecordRow>(ACTIVE_QUERY, [preferredId]);
-  return row ? parseRecordRow(row) : null;
+  return parseFirstRecord(await database.queryRows<RecordRow>(ACTIVE_QUERY, [preferredId]));
+}
+
+async function readRecord(connection: SqlConnection, profileId: string): Promise<HouseholdRecord | null> {
+  return parseFirstRecord(await connection.getAllAsync<RecordRow>(RECORD_BY_ID_QUERY, [profileId]));
 }
 
 /** Serializes every answer of a profile except its label. */
-async function serializeAnswers(connection: SqlConnection, profileId: string): Promise<string> {
-  const rows = await connection.getAllAsync<RecordRow>(RECORD_BY_ID_QUERY, [profileId]);
-  return JSON.stringify(
-    rows.map(parseRecordRow).map(({ place, tenure, flags, household }) => [place, tenure, flags, household]),
-  );
+function serializeAnswers(record: HouseholdRecord | null): string {
+  return JSON.stringify([record?.place, record?.tenure, record?.flags, record?.household]);
 }
 
 /** Runs `edit`, and marks the profile's saved results and cases stale if it changed an answer. */
 export async function applyProfileEdit(
   connection: SqlConnection,
   profileId: string,
-  edit: () => Promise<unknown>,
+  edit: (previous: HouseholdRecord | null) => Promise<unknown>,
 ): Promise<void> {
-  const answersBefore = await serializeAnswers(connection, profileId);
-  await edit();
-  if ((await serializeAnswers(connection, profileId)) === answersBefore) return;
+  const previous = await readRecord(connection, profileId);
+  await edit(previous);
+  if (!previous || serializeAnswers(previous) === serializeAnswers(await readRecord(connection, profileId)))
+    return;
 
   await connection.runAsync('UPDATE CalcResult SET stale = 1 WHERE profileId = ?', [profileId]);
   await connection.runAsync('UPDATE RejectionCase SET stale = 1 WHERE profileId = ?', [profileId]);
@@ -109,9 +110,8 @@ export async function applyProfileEdit(
 export async function saveProfile(database: Database, input: ProfileInput, now: Date): Promise<string> {
   const { label, place, tenure, flags, household } = input.content;
   const id = input.profileId ?? nanoid();
-  const existing = await readHousehold(database, input.profileId);
   await database.runTransaction(async (connection) => {
-    await applyProfileEdit(connection, id, async () => {
+    await applyProfileEdit(connection, id, async (previous) => {
       await upsertRow(connection, 'HouseholdProfile', {
         id,
         label,
@@ -122,10 +122,10 @@ export async function saveProfile(database: Database, input: ProfileInput, now: 
         flags: JSON.stringify(flags, [...PROFILE_FLAGS]),
         childrenUnder18: household.childrenUnder18,
         nobodyCanWork: household.nobodyCanWork,
-        createdAt: existing?.createdAt ?? now.toISOString(),
+        createdAt: previous?.createdAt ?? now.toISOString(),
         updatedAt: now.toISOString(),
       });
-      await writeEntryRows(connection, id, household);
+      await writeEntryRows(connection, id, household, previous?.household);
     });
     await deleteDraftRow(connection, input.profileId);
   });

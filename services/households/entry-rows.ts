@@ -3,18 +3,10 @@ import { nanoid } from 'nanoid/non-secure';
 import { insertRows, upsertRow, type SqlConnection, type SqlValue } from '@/api/database/connection';
 import type { HouseholdAnswers } from '@/engine/household/types';
 
-async function replaceChildRows(
-  connection: SqlConnection,
-  table: string,
-  profileId: string,
-  rows: Record<string, SqlValue>[],
-): Promise<void> {
-  await connection.runAsync(`DELETE FROM ${table} WHERE profileId = ?`, [profileId]);
-  await insertRows(
-    connection,
-    table,
-    rows.map((row, position) => ({ profileId, position, ...row })),
-  );
+interface ChildTable {
+  table: string;
+  rows: Record<string, SqlValue>[];
+  previousRows: unknown[] | undefined;
 }
 
 /** Writes a profile's income, asset, earner, transfer and vehicle rows. Call it inside a transaction. */
@@ -22,6 +14,7 @@ export async function writeEntryRows(
   connection: SqlConnection,
   profileId: string,
   household: HouseholdAnswers,
+  previous: HouseholdAnswers | undefined,
 ): Promise<void> {
   await upsertRow(connection, 'IncomeEntry', {
     profileId,
@@ -49,7 +42,18 @@ export async function writeEntryRows(
   }));
   const transfers = household.publicTransfers.map(({ kind, amount }) => ({ kind, amount }));
   const vehicles = household.vehicles.map((vehicle) => ({ id: nanoid(), ...vehicle }));
-  await replaceChildRows(connection, 'Earner', profileId, earners);
-  await replaceChildRows(connection, 'PublicTransfer', profileId, transfers);
-  await replaceChildRows(connection, 'Vehicle', profileId, vehicles);
+  const childTables: ChildTable[] = [
+    { table: 'Earner', rows: earners, previousRows: previous?.earners },
+    { table: 'PublicTransfer', rows: transfers, previousRows: previous?.publicTransfers },
+    { table: 'Vehicle', rows: vehicles, previousRows: previous?.vehicles },
+  ];
+  for (const { table, rows, previousRows } of childTables) {
+    if (previousRows?.length)
+      await connection.runAsync(`DELETE FROM ${table} WHERE profileId = ?`, [profileId]);
+    await insertRows(
+      connection,
+      table,
+      rows.map((row, position) => ({ profileId, position, ...row })),
+    );
+  }
 }

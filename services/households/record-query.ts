@@ -95,3 +95,7 @@ export function parseRecordRow(row: RecordRow): HouseholdRecord {
   const record: HouseholdRecord = JSON.parse(row.record);
   return { ...record, household: { ...record.household, area: AREA_BY_PLACE[record.place] } };
 }
+
+export function parseFirstRecord([row]: RecordRow[]): HouseholdRecord | null {
+  return row ? parseRecordRow(row) : null;
+}

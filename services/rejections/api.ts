@@ -20,8 +20,15 @@ export interface RejectionCaseInput {
   review: DecisionReview;
 }
 
-export type AppealTextInput = Pick<RejectionCase, 'id' | 'appealText'>;
+export interface AppealTextInput {
+  id: string;
+  appealText: string | null;
+}
+
 export type CaseClosedInput = Pick<RejectionCase, 'id' | 'closed'>;
+
+const SELECT_CASES = `SELECT id, profileId, noticeDate, decisionDate, benefit, noticeCategory, stale, closed,
+  causes, review FROM RejectionCase`;
 
 function parseCaseRow({ causes, review, stale, closed, ...columns }: CaseRow): RejectionCase {
   return {
@@ -33,15 +40,12 @@ function parseCaseRow({ causes, review, stale, closed, ...columns }: CaseRow): R
 }
 
 export async function listRejectionCases(database: Database, profileId: string): Promise<RejectionCase[]> {
-  const sql = 'SELECT * FROM RejectionCase WHERE profileId = ? ORDER BY noticeDate DESC, rowid DESC';
+  const sql = `${SELECT_CASES} WHERE profileId = ? ORDER BY noticeDate DESC, rowid DESC`;
   return (await database.queryRows<CaseRow>(sql, [profileId])).map(parseCaseRow);
 }
 
-export async function readRejectionCase(
-  database: Database,
-  caseId: string | null,
-): Promise<RejectionCase | null> {
-  const [row] = await database.queryRows<CaseRow>('SELECT * FROM RejectionCase WHERE id = ?', [caseId]);
+export async function readRejectionCase(database: Database, caseId: string): Promise<RejectionCase | null> {
+  const [row] = await database.queryRows<CaseRow>(`${SELECT_CASES} WHERE id = ?`, [caseId]);
   return row ? parseCaseRow(row) : null;
 }
 
@@ -58,6 +62,15 @@ export async function saveRejectionCase(database: Database, input: RejectionCase
   };
   await database.runTransaction((connection) => upsertRow(connection, 'RejectionCase', row));
   return row.id;
+}
+
+/** Returns null until the user has edited the generated appeal draft. */
+export async function readAppealText(database: Database, caseId: string): Promise<string | null> {
+  const [row] = await database.queryRows<AppealTextInput>(
+    'SELECT id, appealText FROM RejectionCase WHERE id = ?',
+    [caseId],
+  );
+  return row?.appealText ?? null;
 }
 
 export function saveAppealText(database: Database, { id, appealText }: AppealTextInput): Promise<void> {

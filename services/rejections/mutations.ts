@@ -1,7 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
-
-import { useDependencies } from '@/api/dependencies';
-import { useRecordMutation, type Mutation } from '@/services/records/mutations';
+import { useAutosave, useRecordMutation, type Autosave, type Mutation } from '@/services/records/mutations';
 import {
   deleteRejectionCase,
   saveAppealText,
@@ -11,7 +8,7 @@ import {
   type CaseClosedInput,
   type RejectionCaseInput,
 } from '@/services/rejections/api';
-import { REJECTION_CASE_KEY } from '@/services/rejections/queries';
+import { APPEAL_TEXT_KEY } from '@/services/rejections/queries';
 
 export function useSaveRejectionCase(): Mutation<RejectionCaseInput, string> {
   return useRecordMutation(saveRejectionCase);
@@ -25,12 +22,6 @@ export function useDeleteRejectionCase(onSuccess: () => void): Mutation<string> 
   return useRecordMutation(deleteRejectionCase, { onSuccess });
 }
 
-/** Runs on every keystroke, so it keeps no mutation state and invalidates the case only. */
-export function useSaveAppealText(): (input: AppealTextInput) => Promise<void> {
-  const { database } = useDependencies();
-  const queryClient = useQueryClient();
-  return async (input) => {
-    await saveAppealText(database, input);
-    await queryClient.invalidateQueries({ queryKey: REJECTION_CASE_KEY });
-  };
+export function useSaveAppealText(): Autosave<AppealTextInput> {
+  return useAutosave(saveAppealText, APPEAL_TEXT_KEY);
 }

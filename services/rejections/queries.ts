@@ -2,10 +2,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useDependencies } from '@/api/dependencies';
 import { RECORDS_KEY } from '@/services/records/queries';
-import { listRejectionCases, readRejectionCase } from '@/services/rejections/api';
+import { listRejectionCases, readAppealText, readRejectionCase } from '@/services/rejections/api';
 import type { RejectionCase } from '@/services/rejections/types';
 
-export const REJECTION_CASE_KEY = [RECORDS_KEY, 'rejectionCase'] as const;
+export const APPEAL_TEXT_KEY = [RECORDS_KEY, 'appealText'] as const;
 
 export function useRejectionCases(profileId: string): UseQueryResult<RejectionCase[]> {
   const { database } = useDependencies();
@@ -15,10 +15,18 @@ export function useRejectionCases(profileId: string): UseQueryResult<RejectionCa
   });
 }
 
-export function useRejectionCase(caseId: string | null): UseQueryResult<RejectionCase | null> {
+export function useRejectionCase(caseId: string): UseQueryResult<RejectionCase | null> {
   const { database } = useDependencies();
   return useQuery({
-    queryKey: [...REJECTION_CASE_KEY, caseId],
+    queryKey: [RECORDS_KEY, 'rejectionCase', caseId],
     queryFn: () => readRejectionCase(database, caseId),
+  });
+}
+
+export function useAppealText(caseId: string): UseQueryResult<string | null> {
+  const { database } = useDependencies();
+  return useQuery({
+    queryKey: [...APPEAL_TEXT_KEY, caseId],
+    queryFn: () => readAppealText(database, caseId),
   });
 }

@@ -8,6 +8,4 @@ export interface RejectionCase extends RejectionNotice {
   stale: boolean;
   /** True once the user has filed or dropped the appeal. Its deadline is then no longer urgent. */
   closed: boolean;
-  /** Null until the user edits the generated appeal draft. */
-  appealText: string | null;
 }

@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useDependencies } from '@/api/dependencies';
 import { useWriteErrorHandler, type Mutation } from '@/services/records/mutations';
@@ -11,15 +12,18 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const { keyValueStore } = useDependencies();
   const queryClient = useQueryClient();
   const handleWriteError = useWriteErrorHandler();
-  return (changes) => {
-    const settings = {
-      ...DEFAULT_SETTINGS,
-      ...queryClient.getQueryData<Settings>([SETTINGS_KEY]),
-      ...changes,
-    };
-    queryClient.setQueryData([SETTINGS_KEY], settings);
-    writeSettings(keyValueStore, settings).catch(handleWriteError);
-  };
+  return useCallback(
+    (changes) => {
+      const settings = {
+        ...DEFAULT_SETTINGS,
+        ...queryClient.getQueryData<Settings>([SETTINGS_KEY]),
+        ...changes,
+      };
+      queryClient.setQueryData([SETTINGS_KEY], settings);
+      writeSettings(keyValueStore, settings).catch(handleWriteError);
+    },
+    [handleWriteError, keyValueStore, queryClient],
+  );
 }
 
 export function useDeleteAllData(): Mutation {

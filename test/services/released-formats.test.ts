@@ -5,7 +5,7 @@ import { explainCause } from '@/lib/text/causes';
 import { listBreakdownRows } from '@/lib/text/result-rows';
 import { listDrafts } from '@/services/drafts/api';
 import { listAllHouseholds } from '@/services/households/api';
-import { listRejectionCases } from '@/services/rejections/api';
+import { listRejectionCases, readAppealText } from '@/services/rejections/api';
 import { listResults } from '@/services/results/api';
 import { readSettings } from '@/services/settings/api';
 import { PACK_2027, TODAY } from '@/test/support/builders';
@@ -81,8 +81,8 @@ describe('format version 1', () => {
     expect(rejectionCase).toMatchObject({
       noticeDate: '2027-01-06',
       decisionDate: '2027-01-04',
-      appealText: '직접 고친 글 <b>&"',
     });
+    expect(await readAppealText(database, rejectionCase.id)).toBe('직접 고친 글 <b>&"');
     expect(review.causes.map(({ category }) => category)).toEqual([
       'documents',
       'vehicle',
