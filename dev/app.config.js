@@ -6,6 +6,6 @@ module.exports = {
   icon: `../${expo.icon}`,
   android: { ...expo.android, adaptiveIcon: undefined },
   web: { ...expo.web, favicon: `../${expo.web.favicon}` },
-  plugins: [['expo-router', { root: '../app', sitemap: false }]],
+  plugins: [['expo-router', { sitemap: false }]],
   experiments: { ...expo.experiments, typedRoutes: false },
 };

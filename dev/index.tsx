@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DevToolbar } from '@/dev/DevToolbar';
 import { loadSampleHouseholds } from '@/dev/sample-households';
@@ -26,14 +27,18 @@ function DevApp(): ReactNode {
   }
 
   return (
-    <>
+    <View style={styles.window}>
       <MirisemApp
         key={mountCount}
         dependencies={{ database, keyValueStore: AsyncStorage, getCurrentTime, fetchRulesPack }}
       />
       <DevToolbar options={options} onChange={setOptions} onLoadSamples={handleLoadSamples} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  window: { flex: 1 },
+});
 
 registerRootComponent(DevApp);

@@ -75,19 +75,14 @@ export function calculateWagePoints(scenario: WageScenario, wages: number[]): Wa
   });
 }
 
-/** Samples wages from 0 to past the last limit, and on both sides of each limit. */
+/** Samples evenly spaced wages from 0 to past the last limit. */
 function calculateWageCurve(scenario: WageScenario, limits: BenefitLimit[]): WagePoint[] {
   const lastLimit = Math.max(0, ...listLimitAmounts(limits));
   const maxWage = Math.max(MIN_CURVE_WAGE, Math.ceil((lastLimit * CURVE_HEADROOM) / WAGE_STEP) * WAGE_STEP);
-  const evenWages = Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) =>
+  const wages = Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) =>
     Math.round((maxWage * index) / CURVE_SEGMENT_COUNT),
   );
-  const limitWages = listLimitAmounts(limits).flatMap((amount) => [amount, amount + 1]);
-  const wages = [...evenWages, ...limitWages];
-  return calculateWagePoints(
-    scenario,
-    wages.sort((left, right) => left - right),
-  );
+  return calculateWagePoints(scenario, wages);
 }
 
 /**

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { Modal, StyleSheet, View, type Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { Typography } from '@/components/common/Typography';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useTranslate } from '@/hooks/use-translate';
+import { moveFocusTo } from '@/lib/focus';
 
 interface Props {
   title: string;
@@ -31,6 +32,14 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   const t = useTranslate();
   const topInset = useSafeAreaInsets().top + sizes.touchTarget;
   const paddingBottom = useBottomPadding() + spacing.md;
+  const titleRef = useRef<Text>(null);
+  const hasOpened = useRef(false);
+
+  function handleSnap(): void {
+    if (!hasOpened.current && titleRef.current) moveFocusTo(titleRef.current);
+    hasOpened.current = true;
+  }
+
   return (
     <Modal
       transparent
@@ -40,8 +49,10 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
+        {/* While the sheet slides in, the backdrop holds the focus and ignores a double tap. */}
         <View
-          onStartShouldSetResponder={() => true}
+          tabIndex={-1}
+          onStartShouldSetResponder={() => hasOpened.current}
           onResponderRelease={onClose}
           style={StyleSheet.absoluteFill}
         />
@@ -55,6 +66,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
             handleComponent={SheetHandle}
             enablePanDownToClose
             topInset={topInset}
+            onChange={handleSnap}
             onClose={onClose}
             style={styles.sheet}
           >

@@ -14,10 +14,11 @@ interface Props extends TextProps {
   ref?: Ref<Text>;
 }
 
-/** Large type grows by as many points as body text does, so that amounts still fit on one line. */
+/** A seven-digit amount at this size still fits on one line of a 320-point screen. */
+const MAX_FONT_SIZE = 38;
+
 function createSizeStyle(variant: Variant, textScale: number): TextStyle {
-  const baseSize = fontSizes[variant];
-  const fontSize = baseSize + Math.min(baseSize, fontSizes.body) * (textScale - 1);
+  const fontSize = Math.min(fontSizes[variant] * textScale, MAX_FONT_SIZE);
   return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) };
 }
 

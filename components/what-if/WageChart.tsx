@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Svg, { Line, Polygon } from 'react-native-svg';
 
 import { Row } from '@/components/common/Row';
 import { Typography } from '@/components/common/Typography';
@@ -17,21 +16,37 @@ interface Props {
   onSelect: (wage: number) => void;
 }
 
-/** The drawing's own units. It is stretched to the available width. */
-const WIDTH = 300;
 const HEIGHT = 160;
 const MARKER_SIZE = 16;
 const DRAG_START_DISTANCE = 8;
 
-/** Wage against wage plus benefits. A dashed line marks the wage at which each benefit ends. */
+const WageColumns = memo(function WageColumns({
+  curve,
+  maxTotal,
+}: {
+  curve: WagePoint[];
+  maxTotal: number;
+}): ReactNode {
+  const toHeight = (amount: number): number => (amount / maxTotal) * HEIGHT;
+  return (
+    <View style={styles.columns}>
+      {curve.map(({ wage, total }) => (
+        <View key={wage} style={[styles.totalColumn, { height: toHeight(total) }]}>
+          <View style={[styles.benefitSegment, { height: toHeight(total - wage) }]} />
+        </View>
+      ))}
+    </View>
+  );
+});
+
+/** Wage against wage plus benefits. A line marks the wage at which each benefit ends. */
 export function WageChart({ curve, limitAmounts, selectedPoint, onSelect }: Props): ReactNode {
   const t = useTranslate();
-  const [layoutWidth, setLayoutWidth] = useState(WIDTH);
+  const [layoutWidth, setLayoutWidth] = useState(1);
   const maxWage = curve[curve.length - 1].wage;
   const maxTotal = Math.max(...curve.map(({ total }) => total));
-  const toX = (wage: number): number => (wage / maxWage) * WIDTH;
-  const toY = (amount: number): number => HEIGHT - (amount / maxTotal) * HEIGHT;
-  const baseline = `${WIDTH},${HEIGHT} 0,${HEIGHT}`;
+  const toLeft = (wage: number): DimensionValue => `${(wage / maxWage) * 100}%`;
+  const markerTop = (1 - selectedPoint.total / maxTotal) * HEIGHT;
 
   const handleTouch = ({ x }: { x: number }): void =>
     onSelect(Math.min(1, Math.max(0, x / layoutWidth)) * maxWage);
@@ -49,31 +64,12 @@ export function WageChart({ curve, limitAmounts, selectedPoint, onSelect }: Prop
       <GestureHandlerRootView style={styles.plot}>
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View collapsable={false} onLayout={({ nativeEvent }) => setLayoutWidth(nativeEvent.layout.width)}>
-            <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
-              <Polygon
-                points={`${curve.map(({ wage, total }) => `${toX(wage)},${toY(total)}`).join(' ')} ${baseline}`}
-                fill={colors.brand}
-              />
-              <Polygon points={`${WIDTH},${toY(maxWage)} ${baseline}`} fill={colors.inverseSecondary} />
-              {limitAmounts.map((amount, index) => (
-                <Line
-                  key={index}
-                  x1={toX(amount)}
-                  x2={toX(amount)}
-                  y1={0}
-                  y2={HEIGHT}
-                  stroke={colors.text}
-                  strokeDasharray="3 3"
-                />
-              ))}
-            </Svg>
+            <WageColumns curve={curve} maxTotal={maxTotal} />
+            {limitAmounts.map((amount, index) => (
+              <View key={index} style={[styles.limit, { left: toLeft(amount) }]} />
+            ))}
             {selectedPoint.wage <= maxWage && (
-              <View
-                style={[
-                  styles.marker,
-                  { left: `${(selectedPoint.wage / maxWage) * 100}%`, top: toY(selectedPoint.total) },
-                ]}
-              />
+              <View style={[styles.marker, { left: toLeft(selectedPoint.wage), top: markerTop }]} />
             )}
           </View>
         </GestureDetector>
@@ -89,6 +85,17 @@ export function WageChart({ curve, limitAmounts, selectedPoint, onSelect }: Prop
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
   plot: { height: HEIGHT },
+  columns: { height: HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  totalColumn: { flex: 1, backgroundColor: colors.inverseSecondary },
+  benefitSegment: { backgroundColor: colors.brand },
+  limit: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 2,
+    marginLeft: -1,
+    backgroundColor: colors.success,
+  },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,

@@ -16,6 +16,7 @@ import {
 } from '@/engine/household/types';
 import { parseAmount, type AmountError } from '@/engine/input/amount';
 import type { DateError } from '@/engine/input/date';
+import { parsePersonCount } from '@/engine/input/person-count';
 import type { ParseResult } from '@/engine/input/text';
 import {
   parseDisplacement,
@@ -38,6 +39,7 @@ export type InputError =
   | 'labelTooLong'
   | 'longTermSavingsTooLarge'
   | 'modelYear'
+  | 'personCount'
   | 'seats'
   | 'tooManyChildren'
   | 'tooManyEarners'
@@ -70,6 +72,7 @@ export function isDisplacementRequired({ body, purpose }: Pick<Vehicle, 'body' |
 }
 
 const CHOICE_REQUIRED = { required_error: 'choiceRequired' satisfies InputError };
+const personCountSchema = createTextSchema(parsePersonCount);
 const amountSchema = createTextSchema(parseAmount).nullable();
 
 const earnerSchema = z
@@ -109,14 +112,12 @@ function createVehicleSchema(currentYear: number): Schema<Vehicle<number | null>
 function createHouseholdSchema(currentYear: number): Schema<HouseholdAnswers> {
   return z
     .object({
-      householdSize: z
-        .number({ required_error: 'householdSizeRequired' })
-        .int()
-        .min(1, 'householdSizeRequired')
-        .max(MAX_HOUSEHOLD_SIZE, 'householdTooLarge'),
+      householdSize: personCountSchema.pipe(
+        z.number().min(1, 'householdSizeRequired').max(MAX_HOUSEHOLD_SIZE, 'householdTooLarge'),
+      ),
       area: z.enum(AREAS, CHOICE_REQUIRED),
       severelyDisabled: z.boolean().default(false),
-      childrenUnder18: z.number().int().min(0).nullable().default(null),
+      childrenUnder18: personCountSchema.nullable().default(null),
       nobodyCanWork: z.boolean().nullable().default(null),
       privateTransferIsRegular: z.boolean().nullable().default(null),
       earners: z.array(earnerSchema).max(MAX_EARNER_COUNT, 'tooManyEarners').default([]),

@@ -74,6 +74,7 @@ test.each([
 test.each([
   ['7 members', { householdSize: 7 }, undefined],
   ['8 members', { householdSize: 8 }, 'householdTooLarge'],
+  ['a size typed as text', { householdSize: '3명' }, undefined],
   ['no size', { householdSize: undefined }, 'householdSizeRequired'],
   ['7 earners', { householdSize: 7, earners: Array(7).fill({}) }, undefined],
   ['8 earners', { householdSize: 7, earners: Array(8).fill({}) }, 'tooManyEarners'],
