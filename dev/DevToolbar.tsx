@@ -9,12 +9,12 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
+import { SERVER_RESPONSES, type FakeOptions } from '@/dev/fakes';
 import { SAMPLE_HOUSEHOLDS } from '@/dev/sample-households';
-import { SERVER_RESPONSES, type StandInOptions } from '@/dev/stand-ins';
 
 interface Props {
-  options: StandInOptions;
-  onChange: (options: StandInOptions) => void;
+  options: FakeOptions;
+  onChange: (options: FakeOptions) => void;
   onLoadSamples: (householdCount: number) => Promise<void>;
 }
 

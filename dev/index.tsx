@@ -9,13 +9,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DevToolbar } from '@/dev/DevToolbar';
+import { createFakeClock, createFakeFetcher, type FakeOptions } from '@/dev/fakes';
 import { loadSampleHouseholds } from '@/dev/sample-households';
-import { createFakeClock, createFakeFetcher, type StandInOptions } from '@/dev/stand-ins';
 
 const database = createDatabase(() => openDatabaseAsync('mirisem-dev.db'));
 
 function DevApp(): ReactNode {
-  const [options, setOptions] = useState<StandInOptions>({ today: null, serverResponse: 'samePack' });
+  const [options, setOptions] = useState<FakeOptions>({ today: null, serverResponse: 'samePack' });
   // Samples are written behind the app's query cache, so loading them mounts the app again.
   const [mountCount, setMountCount] = useState(0);
   const getCurrentTime = createFakeClock(options.today);

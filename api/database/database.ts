@@ -54,14 +54,14 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     return result;
   }
 
-  async function runAlone(task: Task<unknown>): Promise<void> {
+  async function runExclusive(task: Task<unknown>): Promise<void> {
     const result = runAfter(allTasks, task);
     lastWrite = allTasks;
     await result;
   }
 
   function runTransaction(task: Task<unknown>): Promise<void> {
-    return runAlone((connection) =>
+    return runExclusive((connection) =>
       connection.withTransactionAsync(async () => {
         await task(connection);
       }),
@@ -74,7 +74,7 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     async runDeletion(task) {
       await runTransaction(task);
       // The deletion is committed, so a failed checkpoint is not a failed write. The next launch repeats it.
-      await runAlone((connection) => connection.execAsync(TRUNCATE_LOG)).catch(() => undefined);
+      await runExclusive((connection) => connection.execAsync(TRUNCATE_LOG)).catch(() => undefined);
     },
   };
 }

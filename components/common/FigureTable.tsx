@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Typography } from '@/components/common/Typography';
+import { FigureLine } from '@/components/common/FigureLine';
 import { colors, spacing } from '@/constants/theme';
 import type { Figure } from '@/lib/text/common';
 
@@ -11,10 +11,7 @@ export function FigureTable({ figures }: { figures: Figure[] }): ReactNode {
     <View role="list">
       {figures.map(({ label, value }, index) => (
         <View key={index} accessible role="listitem" aria-label={`${label}: ${value}`} style={styles.row}>
-          <Typography color="secondary">{label}</Typography>
-          <Typography isBold style={styles.value}>
-            {value}
-          </Typography>
+          <FigureLine label={label} value={value} />
         </View>
       ))}
     </View>
@@ -23,12 +20,8 @@ export function FigureTable({ figures }: { figures: Figure[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.page,
   },
-  value: { flexGrow: 1, textAlign: 'right' },
 });

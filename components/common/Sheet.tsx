@@ -73,7 +73,13 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
             <BottomSheetScrollView>
               <View onAccessibilityEscape={onClose} style={[styles.content, { paddingBottom }]}>
                 <View style={styles.header}>
-                  <Typography role="heading" aria-level={2} variant="title" style={styles.title}>
+                  <Typography
+                    ref={titleRef}
+                    role="heading"
+                    aria-level={2}
+                    variant="title"
+                    style={styles.title}
+                  >
                     {title}
                   </Typography>
                   <IconButton icon="close" label={t('action.close')} onPress={onClose} />

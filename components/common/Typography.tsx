@@ -55,6 +55,7 @@ export function Typography({
       lineBreakStrategyIOS="hangul-word"
       textBreakStrategy="simple"
       style={[
+        styles.text,
         isBold ? styles.bold : styles.regular,
         isCentered && styles.centered,
         COLOR_STYLES[color],
@@ -67,7 +68,8 @@ export function Typography({
 }
 
 const styles = StyleSheet.create({
-  regular: { fontFamily: fonts.regular, flexShrink: 1, maxWidth: '100%' },
-  bold: { fontFamily: fonts.semibold, flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  regular: { fontFamily: fonts.regular },
+  bold: { fontFamily: fonts.semibold, fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

@@ -6,7 +6,11 @@ import { Disclaimer } from '@/components/common/Disclaimer';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { Typography } from '@/components/common/Typography';
 import { HouseholdPill } from '@/components/households/HouseholdPill';
-import { createObligationFormState, toObligationAnswers } from '@/components/obligation/form-state';
+import {
+  createObligationFormState,
+  toObligationAnswers,
+  type ObligationFormState,
+} from '@/components/obligation/form-state';
 import { ObligationOutcome } from '@/components/obligation/ObligationOutcome';
 import { ObligationQuestions } from '@/components/obligation/ObligationQuestions';
 import { useTranslate } from '@/hooks/use-translate';
@@ -16,18 +20,20 @@ import { useSaveObligationAnswers } from '@/services/obligation/mutations';
 /** The questions, then the outcome. Without a household, the answers are not saved. */
 export function ObligationCheck({ record }: { record: HouseholdRecord | null }): ReactNode {
   const t = useTranslate();
-  const [edits, setEdits] = useState({});
+  const [edits, setEdits] = useState<Partial<ObligationFormState>>({});
   const [isComplete, setIsComplete] = useState(Boolean(record?.obligation));
   const { mutate: saveAnswers, isPending } = useSaveObligationAnswers();
   const state = { ...createObligationFormState(record), ...edits };
 
+  function handleSaved(): void {
+    setEdits({});
+    setIsComplete(true);
+  }
+
   function handleSubmit(): void {
     if (!record) setIsComplete(true);
     else
-      saveAnswers(
-        { profileId: record.id, answers: toObligationAnswers(state) },
-        { onSuccess: () => setIsComplete(true) },
-      );
+      saveAnswers({ profileId: record.id, answers: toObligationAnswers(state) }, { onSuccess: handleSaved });
   }
 
   if (!isComplete) {

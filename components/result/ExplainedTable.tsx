@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FigureLine } from '@/components/common/FigureLine';
 import { Icon } from '@/components/common/Icon';
 import { RuleSheet } from '@/components/common/RuleSheet';
 import { Touchable } from '@/components/common/Touchable';
@@ -24,20 +25,8 @@ function ExplainedRow({ row, citations }: { row: ExplainedFigure; citations: Cit
         style={[styles.row, isTotal && styles.totalRow]}
       >
         <View style={styles.text}>
-          <View style={styles.label}>
-            <Typography isBold={isTotal} color={isTotal ? 'text' : 'secondary'}>
-              {label}
-            </Typography>
-            {caption !== undefined && <Typography variant="caption">{caption}</Typography>}
-          </View>
-          <Typography
-            variant={isTotal ? 'section' : 'body'}
-            isBold
-            color={isTotal ? 'brand' : 'text'}
-            style={styles.value}
-          >
-            {value}
-          </Typography>
+          <FigureLine label={label} value={value} isTotal={isTotal} />
+          {caption !== undefined && <Typography variant="caption">{caption}</Typography>}
         </View>
         <Icon name="chevron-forward" size={18} />
       </Touchable>
@@ -83,7 +72,5 @@ const styles = StyleSheet.create({
     borderTopColor: colors.page,
   },
   totalRow: { borderTopColor: colors.outline },
-  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  label: { maxWidth: '100%' },
-  value: { flexGrow: 1, textAlign: 'right' },
+  text: { flex: 1 },
 });

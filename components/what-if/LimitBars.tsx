@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/common/Row';
-import { Typography } from '@/components/common/Typography';
+import { FigureLine } from '@/components/common/FigureLine';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { BenefitLimit } from '@/engine/assessment/qualifying-range';
 import { useTranslate } from '@/hooks/use-translate';
@@ -21,10 +20,7 @@ export function LimitBars({ limits, maxWage }: { limits: BenefitLimit[]; maxWage
             <View style={styles.track}>
               <View style={[styles.fill, { width: `${Math.min(1, limit / maxWage) * 100}%` }]} />
             </View>
-            <Row isSpread>
-              <Typography color="secondary">{label}</Typography>
-              <Typography isBold>{value}</Typography>
-            </Row>
+            <FigureLine label={label} value={value} />
           </View>
         );
       })}

@@ -28,5 +28,7 @@ export function useAppealText(caseId: string): UseQueryResult<string | null> {
   return useQuery({
     queryKey: [...APPEAL_TEXT_KEY, caseId],
     queryFn: () => readAppealText(database, caseId),
+    // The editor starts from the first value that it gets, which must not predate a pending write.
+    gcTime: 0,
   });
 }

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import { BUNDLED_PACKS } from '@/api/bundled-packs';
 import { assessCase } from '@/dev/commands/assess-case';
-import { createNewerPack } from '@/dev/stand-ins';
+import { createNewerPack } from '@/dev/fakes';
 import { buildVehicle, PACK_2027, TODAY } from '@/test/support/builders';
 
 const directory = mkdtempSync(join(tmpdir(), 'mirisem-'));

@@ -1,21 +1,21 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { visitAllScreens } from '@/test/e2e/support/all-screens';
 import { test } from '@/test/e2e/support/fixtures';
 import { createHousehold } from '@/test/e2e/support/flows';
 import { listClippedText, listSmallTargets } from '@/test/e2e/support/layout-checks';
-import { tourScreens } from '@/test/e2e/support/screen-tour';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-const TOUR_TIMEOUT_MS = 600_000;
+const ALL_SCREENS_TIMEOUT_MS = 600_000;
 
 for (const locale of ['ko-KR', 'en-US']) {
   test.describe(locale, () => {
     test.use({ locale, contextOptions: { reducedMotion: 'reduce' } });
-    test.describe.configure({ timeout: TOUR_TIMEOUT_MS });
+    test.describe.configure({ timeout: ALL_SCREENS_TIMEOUT_MS });
 
     test('every screen and sheet meets WCAG 2.2 AA, with targets of 48 or more', async ({ app, page }) => {
-      await tourScreens(app, async (name) => {
+      await visitAllScreens(app, async (name) => {
         const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).setLegacyMode().analyze();
         expect
           .soft(
@@ -31,7 +31,7 @@ for (const locale of ['ko-KR', 'en-US']) {
       await page.setViewportSize({ width: 320, height: 640 });
       await app.launch('/settings');
       await app.selectOption('settings.textSizes.largest');
-      await tourScreens(app, async (name) => {
+      await visitAllScreens(app, async (name) => {
         await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
         expect.soft(await page.evaluate(listClippedText), name).toEqual([]);
         expect.soft(await page.locator('body').innerText(), name).not.toMatch(/\{\{|undefined|NaN/);
@@ -83,9 +83,18 @@ test('a sheet takes the focus, closes on Escape and gives the focus back', async
   await expect(page.getByRole('dialog')).toContainText(
     /₩1,000,000 less ₩600,000 and 30%.*INCOME-WORK.*105–106 \(2026\)/,
   );
-  await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+  await expect(page.getByRole('dialog').getByRole('heading')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(row).toBeFocused();
+});
+
+test('a sheet that is taller than the screen opens at its title', async ({ app, page }) => {
+  await createHousehold(app, { assets: { financial: '400만', debts: '100만' } });
+  await page.setViewportSize({ width: 360, height: 480 });
+  await app.pressButton('component.assetConversion');
+  const title = page.getByRole('dialog').getByRole('heading');
+  await expect(title).toBeFocused();
+  await expect(title).toBeInViewport({ ratio: 1 });
 });
 
 for (const [reducedMotion, isAnimated] of [

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { createNewerPack } from '@/dev/stand-ins';
+import { createNewerPack } from '@/dev/fakes';
+import { visitAllScreens } from '@/test/e2e/support/all-screens';
 import { readStoredBytes } from '@/test/e2e/support/browser-storage';
 import { test } from '@/test/e2e/support/fixtures';
 import { createHousehold, saveResult } from '@/test/e2e/support/flows';
-import { tourScreens } from '@/test/e2e/support/screen-tour';
 import { TEST_RULES_URL } from '@/test/support/browser';
 import { PACK_2027 } from '@/test/support/builders';
 
@@ -25,7 +25,7 @@ function recordExternalRequests(context, baseURL) {
 test("using every screen requests only the app's own files", async ({ app, context, baseURL }) => {
   test.slow();
   const requests = recordExternalRequests(context, baseURL);
-  await tourScreens(app, async () => {});
+  await visitAllScreens(app, async () => {});
   expect(requests.map((request) => request.url())).toEqual([]);
 });
 

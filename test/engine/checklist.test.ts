@@ -4,7 +4,7 @@ import { buildObligation, buildProfile, PACK_2027 } from '@/test/support/builder
 const ALWAYS = ['identification', 'bankbook', 'application', 'financialConsent'];
 
 const listKeys = (profile) => buildChecklist(profile, PACK_2027).items.map(({ document }) => document.docKey);
-const withOverrides = (flagOverrides) => ({ checklist: { flagOverrides, checkedKeys: [] } });
+const buildFlagOverrides = (flagOverrides) => ({ checklist: { flagOverrides, checkedKeys: [] } });
 
 test('a document with no flags is always listed', () => {
   expect(listKeys(buildProfile())).toEqual(ALWAYS);
@@ -25,8 +25,8 @@ test.each([
   [{ earners: [{ business: 1 }] }, {}, ['businessStatement']],
   [{ debts: null }, {}, ['debtStatement']],
   [{ medicalCosts: 1 }, {}, ['medicalReceipts']],
-  [{}, withOverrides({ proxy: true }), ['proxy']],
-  [{ debts: 1 }, withOverrides({ debts: false }), []],
+  [{}, buildFlagOverrides({ proxy: true }), ['proxy']],
+  [{ debts: 1 }, buildFlagOverrides({ debts: false }), []],
 ])('the household %j with %j adds %j', (household, overrides, expected) => {
   expect(listKeys(buildProfile(household, overrides)).filter((key) => !ALWAYS.includes(key))).toEqual(
     expected,

@@ -12,7 +12,7 @@ function parseForm(values) {
   );
 }
 
-function withCar(changes, householdSize = 1) {
+function buildCarValues(changes, householdSize = 1) {
   return {
     householdSize,
     vehicles: [{ ...EMPTY_VEHICLE, cc: '2200', valueKrw: '900만', modelYear: '2012', ...changes }],
@@ -31,18 +31,18 @@ test.each([
     { privateTransfer: '42만', debts: '?' },
     ['privateTransferIsRegular'],
   ],
-  ['a large old car and one member', withCar({}), []],
-  ['a large old car and four members', withCar({}, 4), ['vehicles.0.seats', 'childrenUnder18']],
-  ['a five-seater and four members', withCar({ seats: '5' }, 4), ['vehicles.0.seats']],
-  ['a large old car and six members', withCar({}, 6), ['vehicles.0.seats']],
-  ['a car that passes both tests', withCar({ cc: '1500', valueKrw: '300만' }, 4), []],
+  ['a large old car and one member', buildCarValues({}), []],
+  ['a large old car and four members', buildCarValues({}, 4), ['vehicles.0.seats', 'childrenUnder18']],
+  ['a five-seater and four members', buildCarValues({ seats: '5' }, 4), ['vehicles.0.seats']],
+  ['a large old car and six members', buildCarValues({}, 6), ['vehicles.0.seats']],
+  ['a car that passes both tests', buildCarValues({ cc: '1500', valueKrw: '300만' }, 4), []],
   [
     'a car that is one year short',
-    withCar({ cc: '1999', modelYear: '2018' }),
+    buildCarValues({ cc: '1999', modelYear: '2018' }),
     ['vehicles.0.isRegisteredEarlier'],
   ],
-  ['a car that is two years short', withCar({ cc: '1999', modelYear: '2019' }), []],
-  ['a work van', withCar({ body: 'smallVan', purpose: 'business' }), ['vehicles.0.seats']],
+  ['a car that is two years short', buildCarValues({ cc: '1999', modelYear: '2019' }), []],
+  ['a work van', buildCarValues({ body: 'smallVan', purpose: 'business' }), ['vehicles.0.seats']],
 ])('the follow-up questions for %s', (_name, values, expected) => {
   expect(parseForm(values).questionPaths).toEqual(expected);
 });
@@ -51,9 +51,9 @@ test.each([
   [{ deposit: '1억 2천' }, 'nobodyCanWork'],
   [{ earners: [{ earned: '50만', business: '', groups: [] }] }, 'earners.0.groups'],
   [{ publicTransfers: [{ amount: null, kind: null }] }, 'publicTransfers.0.kind'],
-  [withCar({ isElectric: true }), 'vehicles.0.electricSize'],
-  [withCar({ valueKrw: '' }), 'vehicles.0.valueKrw'],
-  [withCar({ cc: '2.0', modelYear: '' }), 'vehicles.0.modelYear'],
+  [buildCarValues({ isElectric: true }), 'vehicles.0.electricSize'],
+  [buildCarValues({ valueKrw: '' }), 'vehicles.0.valueKrw'],
+  [buildCarValues({ cc: '2.0', modelYear: '' }), 'vehicles.0.modelYear'],
   [{ debts: '?', tenure: null, medicalCosts: '?' }, 'medicalCosts'],
 ])('the first invalid field of %j is %s', (values, expected) => {
   expect(findFirstIssue(parseForm(values).issues).path).toBe(expected);
@@ -71,7 +71,7 @@ test('amounts hidden by the tenure are not evaluated', () => {
 
 test.each([
   [{}, { tenant: true, homeowner: false, vehicleOwner: false }],
-  [withCar({}), { vehicleOwner: true }],
+  [buildCarValues({}), { vehicleOwner: true }],
   [{ flags: { severelyDisabled: true, disabled: false } }, { disabled: true }],
   [{ publicTransfers: [{ amount: '35만', kind: 'basicPension' }] }, { elderly: true }],
   [

@@ -153,7 +153,7 @@ async function visitListScreens(app, inspectScreen) {
 }
 
 /** Visits every screen, sheet and kind of state from a fresh install, and calls `inspectScreen` on each. */
-export async function tourScreens(app, inspectScreen) {
+export async function visitAllScreens(app, inspectScreen) {
   for (const visit of [
     visitEmptyScreens,
     visitEditor,

@@ -19,7 +19,7 @@ export const SERVER_RESPONSES = [
 
 export type ServerResponse = (typeof SERVER_RESPONSES)[number];
 
-export interface StandInOptions {
+export interface FakeOptions {
   /** Null is the real date. */
   today: IsoDate | null;
   serverResponse: ServerResponse;

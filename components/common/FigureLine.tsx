@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Typography } from '@/components/common/Typography';
+import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-text-scale';
+import type { Figure } from '@/lib/text/common';
+
+interface Props extends Figure {
+  isTotal?: boolean;
+}
+
+/** A label at the left and its value at the right. The value moves to its own line when it must. */
+export function FigureLine({ label, value, isTotal }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.line}>
+      <Typography
+        isBold={isTotal}
+        color={isTotal ? 'text' : 'secondary'}
+        style={!isLargeText && styles.wrappingLabel}
+      >
+        {label}
+      </Typography>
+      <Typography
+        variant={isTotal ? 'section' : 'body'}
+        isBold
+        color={isTotal ? 'brand' : 'text'}
+        style={styles.value}
+      >
+        {value}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  wrappingLabel: { flexBasis: '30%', flexGrow: 1 },
+  value: { marginLeft: 'auto', textAlign: 'right' },
+});
