@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { QueryContent } from '@/components/common/QueryContent';
+import { QueryFallback } from '@/components/common/QueryContent';
+import { ScreenBody } from '@/components/common/ScreenBody';
 import { StackHeader } from '@/components/common/StackHeader';
 import { ObligationCheck } from '@/components/obligation/ObligationCheck';
 import { useTranslate } from '@/hooks/use-translate';
@@ -8,13 +9,17 @@ import { useActiveHousehold } from '@/services/households/queries';
 
 export default function ObligationScreen(): ReactNode {
   const t = useTranslate();
-  const query = useActiveHousehold();
+  const { data: record, error } = useActiveHousehold();
   return (
     <>
       <StackHeader title={t('tool.obligation.title')} />
-      <QueryContent query={query}>
-        {(record) => <ObligationCheck key={record?.id} record={record} />}
-      </QueryContent>
+      {record === undefined ? (
+        <ScreenBody>
+          <QueryFallback error={error} />
+        </ScreenBody>
+      ) : (
+        <ObligationCheck key={record?.id} record={record} />
+      )}
     </>
   );
 }

@@ -47,6 +47,3 @@ export const LINE_HEIGHT_RATIO = 1.5;
 export const TEXT_SIZES = ['normal', 'large', 'larger', 'largest'] as const;
 export type TextSize = (typeof TEXT_SIZES)[number];
 export const textScales: Record<TextSize, number> = { normal: 1, large: 1.25, larger: 1.5, largest: 2 };
-
-/** Text in the fixed bars at the top and bottom of the screen grows only this far. */
-export const MAX_BAR_TEXT_SCALE = textScales.large;

@@ -41,7 +41,7 @@ export function createNewerPack(pack: RulesPack): RulesPack {
   };
 }
 
-export function createFuturePack(pack: RulesPack): RulesPack {
+function createFuturePack(pack: RulesPack): RulesPack {
   const year = getPackYear(pack) + 1;
   return { ...createNewerPack(pack), version: `${year}.1`, effectiveFrom: `${year}-01-01` };
 }

@@ -25,6 +25,7 @@ const FORMATTERS = {
   date: formatCalendarDate,
 };
 
+// Without Intl.PluralRules, as on Hermes, i18next picks `_one` for 1 in any language, so Korean has it too.
 export const i18n = createInstance();
 
 void i18n.init({

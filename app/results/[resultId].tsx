@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StackScreen } from '@/components/common/StackScreen';
-import { OwnedRecordContent } from '@/components/households/OwnedRecordContent';
+import { ScreenBody } from '@/components/common/ScreenBody';
+import { OwnedRecordScreen } from '@/components/households/OwnedRecordScreen';
 import { SavedResultDetails } from '@/components/result/SavedResultDetails';
 import { useTranslate } from '@/hooks/use-translate';
 import { useSavedResult } from '@/services/results/queries';
@@ -11,10 +11,12 @@ export default function SavedResultScreen(): ReactNode {
   const t = useTranslate();
   const query = useSavedResult(useLocalSearchParams<{ resultId: string }>().resultId);
   return (
-    <StackScreen title={t('saved.detailTitle')}>
-      <OwnedRecordContent query={query}>
-        {(result, record) => <SavedResultDetails result={result} record={record} />}
-      </OwnedRecordContent>
-    </StackScreen>
+    <OwnedRecordScreen title={t('saved.detailTitle')} query={query}>
+      {(result, record) => (
+        <ScreenBody>
+          <SavedResultDetails result={result} record={record} />
+        </ScreenBody>
+      )}
+    </OwnedRecordScreen>
   );
 }

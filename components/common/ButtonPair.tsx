@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BarTextScale } from '@/components/common/BarTextScale';
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { spacing } from '@/constants/theme';
 
@@ -13,8 +14,10 @@ interface Props {
 export function ButtonPair({ secondary, primary }: Props): ReactNode {
   return (
     <View style={styles.pair}>
-      <Button variant="neutral" {...secondary} style={styles.button} />
-      <Button {...primary} style={styles.button} />
+      <BarTextScale>
+        <Button variant="neutral" {...secondary} style={styles.button} />
+        <Button {...primary} style={styles.button} />
+      </BarTextScale>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { Typography } from '@/components/common/Typography';
 import { spacing } from '@/constants/theme';
 import { addDays, countDaysBetween } from '@/engine/calendar';
 import { parsePastDate, toDateInput, type DateInput } from '@/engine/input/date';
+import { useIsLargeText } from '@/hooks/use-text-scale';
 import { useTranslate } from '@/hooks/use-translate';
 import { describeInputError } from '@/lib/text/input-errors';
 import { useRules } from '@/services/rules/queries';
@@ -33,6 +34,7 @@ export function DateField({
   const t = useTranslate();
   const { today } = useRules();
   const yearInputRef = useRef<TextInput>(null);
+  const yearStyle = useIsLargeText() ? styles.fullWidthBox : styles.yearBox;
   const parsed = parsePastDate(value, today);
   const hasError = !parsed.ok && (isRequired || parsed.error !== 'dateIncomplete');
   const error = hasError ? describeInputError(parsed.error, t) : externalError;
@@ -41,8 +43,8 @@ export function DateField({
     <Field inputRef={yearInputRef} error={error} {...fieldProps}>
       <View style={styles.boxes}>
         {DATE_PARTS.map((part) => (
-          <View key={part} style={part === 'year' ? styles.yearBox : styles.box}>
-            <Typography aria-hidden variant="caption" numberOfLines={1}>
+          <View key={part} style={part === 'year' ? yearStyle : styles.box}>
+            <Typography aria-hidden variant="caption">
               {t(`date.${part}`)}
             </Typography>
             <InputBox
@@ -80,7 +82,8 @@ export function DateField({
 }
 
 const styles = StyleSheet.create({
-  boxes: { flexDirection: 'row', gap: spacing.sm },
+  fullWidthBox: { width: '100%' },
+  boxes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   yearBox: { flex: 4 },
   box: { flex: 3 },
   input: { paddingHorizontal: spacing.xs, textAlign: 'center' },

@@ -31,7 +31,7 @@ export function Disclosure({
           <Typography isBold color="brand">
             {label}
           </Typography>
-          {caption !== undefined && <Typography variant="caption">{caption}</Typography>}
+          {caption !== undefined && !isExpanded && <Typography variant="caption">{caption}</Typography>}
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="brand" />
       </Touchable>

@@ -36,6 +36,6 @@ export function FigureLine({ label, value, isTotal }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  wrappingLabel: { flexBasis: '30%', flexGrow: 1 },
+  wrappingLabel: { flexBasis: 86, flexGrow: 1 },
   value: { marginLeft: 'auto', textAlign: 'right' },
 });

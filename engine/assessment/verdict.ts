@@ -65,7 +65,7 @@ export function judgeBenefits(
 }
 
 /** Lists the benefits whose income test gives `income` and that nothing else rules out. */
-export function listOpenBenefits(verdicts: BenefitVerdict[], income: IncomeVerdict): BenefitType[] {
+function listOpenBenefits(verdicts: BenefitVerdict[], income: IncomeVerdict): BenefitType[] {
   return verdicts
     .filter((verdict) => verdict.income === income && verdict.obligation !== 'blocks' && !verdict.lacksPupil)
     .map(({ type }) => type);

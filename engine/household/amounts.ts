@@ -26,7 +26,7 @@ export function isPropertyAmount(ref: AmountRef): boolean {
   return PROPERTY_FIELDS.includes(ref.field);
 }
 
-export function updateRow<Row>(rows: Row[], index: number, changes: Partial<Row>): Row[] {
+function updateRow<Row>(rows: Row[], index: number, changes: Partial<Row>): Row[] {
   return rows.map((row, rowIndex) => (rowIndex === index ? { ...row, ...changes } : row));
 }
 

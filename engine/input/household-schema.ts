@@ -67,7 +67,7 @@ function createIssue(message: InputError, field: string): z.CustomErrorParams {
 }
 
 /** Only these vehicles are tested on displacement. */
-export function isDisplacementRequired({ body, purpose }: Pick<Vehicle, 'body' | 'purpose'>): boolean {
+function isDisplacementRequired({ body, purpose }: Pick<Vehicle, 'body' | 'purpose'>): boolean {
   return body === 'car' || body === 'motorcycle' || purpose === 'disabilityUse';
 }
 

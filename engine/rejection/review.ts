@@ -79,7 +79,7 @@ function rankCauses(findings: Finding[], noticeCategory: CauseCategory | null): 
     );
 }
 
-export function getDecisionDate(notice: Pick<RejectionNotice, 'noticeDate' | 'decisionDate'>): IsoDate {
+function getDecisionDate(notice: Pick<RejectionNotice, 'noticeDate' | 'decisionDate'>): IsoDate {
   return notice.decisionDate ?? notice.noticeDate;
 }
 

@@ -17,11 +17,11 @@ export function assertProperty(...arbitrariesAndPredicate) {
 }
 
 /** Half of the values are 0, as in real households. */
-export function createAmountArbitrary(max) {
+function createAmountArbitrary(max) {
   return fc.oneof(fc.constant(0), fc.noBias(fc.integer({ min: 1, max })));
 }
 
-export const vehicleArbitrary = fc.record({
+const vehicleArbitrary = fc.record({
   body: fc.oneof(fc.constant('car'), fc.constantFrom(...VEHICLE_BODIES)),
   purpose: fc.constantFrom(...VEHICLE_PURPOSES),
   cc: fc.constantFrom(125, 260, 261, 998, 1599, 1600, 1999, 2000, 2499, 2500, 3300),

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StackScreen } from '@/components/common/StackScreen';
-import { OwnedRecordContent } from '@/components/households/OwnedRecordContent';
+import { ScreenBody } from '@/components/common/ScreenBody';
+import { OwnedRecordScreen } from '@/components/households/OwnedRecordScreen';
 import { AppealEditor } from '@/components/rejection/AppealEditor';
 import { useTranslate } from '@/hooks/use-translate';
 import { useRejectionCase } from '@/services/rejections/queries';
@@ -11,10 +11,12 @@ export default function AppealDraftScreen(): ReactNode {
   const t = useTranslate();
   const query = useRejectionCase(useLocalSearchParams<{ caseId: string }>().caseId);
   return (
-    <StackScreen title={t('appeal.draftTitle')}>
-      <OwnedRecordContent query={query}>
-        {(rejectionCase, { label }) => <AppealEditor rejectionCase={rejectionCase} label={label} />}
-      </OwnedRecordContent>
-    </StackScreen>
+    <OwnedRecordScreen title={t('appeal.draftTitle')} query={query}>
+      {(rejectionCase, { label }) => (
+        <ScreenBody>
+          <AppealEditor rejectionCase={rejectionCase} label={label} />
+        </ScreenBody>
+      )}
+    </OwnedRecordScreen>
   );
 }

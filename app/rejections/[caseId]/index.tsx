@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StackScreen } from '@/components/common/StackScreen';
-import { OwnedRecordContent } from '@/components/households/OwnedRecordContent';
+import { ScreenBody } from '@/components/common/ScreenBody';
+import { OwnedRecordScreen } from '@/components/households/OwnedRecordScreen';
 import { RejectionAnalysis } from '@/components/rejection/RejectionAnalysis';
 import { useTranslate } from '@/hooks/use-translate';
 import { useRejectionCase } from '@/services/rejections/queries';
@@ -11,10 +11,12 @@ export default function RejectionCaseScreen(): ReactNode {
   const t = useTranslate();
   const query = useRejectionCase(useLocalSearchParams<{ caseId: string }>().caseId);
   return (
-    <StackScreen title={t('tool.rejection.title')}>
-      <OwnedRecordContent query={query}>
-        {(rejectionCase, record) => <RejectionAnalysis rejectionCase={rejectionCase} record={record} />}
-      </OwnedRecordContent>
-    </StackScreen>
+    <OwnedRecordScreen title={t('tool.rejection.title')} query={query}>
+      {(rejectionCase, record) => (
+        <ScreenBody>
+          <RejectionAnalysis rejectionCase={rejectionCase} record={record} />
+        </ScreenBody>
+      )}
+    </OwnedRecordScreen>
   );
 }

@@ -39,7 +39,7 @@ export async function fillVehiclesStep(app, { vehicles = [] }) {
   }
 }
 
-export async function fillSituationStep(app, { flags = [], whoCanWork = null }) {
+async function fillSituationStep(app, { flags = [], whoCanWork = null }) {
   if (whoCanWork) await app.selectOption(`editor.work.${whoCanWork}`);
   for (const flag of flags) await app.toggleCheckbox(`flag.${flag}`);
 }

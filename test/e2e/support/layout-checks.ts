@@ -14,7 +14,7 @@ export function listSmallTargets() {
 /** Lists visible text that is cut off or reaches past the side of the window or of its parent. */
 export function listClippedText() {
   return [...document.querySelectorAll('[dir=auto]')]
-    .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden=true]'))
+    .filter((text) => text.checkVisibility())
     .filter((text) => {
       const { left, right } = text.getBoundingClientRect();
       const maxRight = Math.min(window.innerWidth, text.parentElement.getBoundingClientRect().right);
