@@ -89,7 +89,7 @@ export async function loadSampleHouseholds(database: Database, options: SampleOp
     const { content, issues } = parseProfileForm({ ...EMPTY_PROFILE_FORM, ...sample, label }, pack, today);
     if (!content) throw new Error(`Sample ${label} is invalid on ${today}: ${JSON.stringify(issues)}`);
 
-    const profileId = await saveProfile(database, { profileId: null, content, pack }, now);
+    const { id: profileId } = await saveProfile(database, { profileId: null, content, pack }, now);
     profileIds.add(profileId);
     if (sample === SAMPLE_HOUSEHOLDS.at(-1)) {
       const daysAgo = (20 + cycle * 31) % pack.appealDays;

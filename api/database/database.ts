@@ -8,7 +8,7 @@ type Task<Result> = (connection: SqlConnection) => Promise<Result>;
 export interface Database {
   queryRows<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
   /** Runs `task` in one transaction. It must use only the connection that it is given. */
-  runTransaction(task: Task<unknown>): Promise<void>;
+  runTransaction<Result>(task: Task<Result>): Promise<Result>;
   /** Like `runTransaction`, then removes the deleted bytes from the write-ahead log. */
   runDeletion(task: Task<unknown>): Promise<void>;
 }
@@ -54,18 +54,20 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     return result;
   }
 
-  async function runExclusive(task: Task<unknown>): Promise<void> {
+  function runExclusive<Result>(task: Task<Result>): Promise<Result> {
     const result = runAfter(allTasks, task);
     lastWrite = allTasks;
-    await result;
+    return result;
   }
 
-  function runTransaction(task: Task<unknown>): Promise<void> {
-    return runExclusive((connection) =>
-      connection.withTransactionAsync(async () => {
-        await task(connection);
-      }),
-    );
+  function runTransaction<Result>(task: Task<Result>): Promise<Result> {
+    return runExclusive(async (connection) => {
+      let result!: Result;
+      await connection.withTransactionAsync(async () => {
+        result = await task(connection);
+      });
+      return result;
+    });
   }
 
   return {

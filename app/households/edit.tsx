@@ -10,25 +10,19 @@ import { useTranslate } from '@/hooks/use-translate';
 import { navigateBack } from '@/lib/navigation';
 import { useDrafts } from '@/services/drafts/queries';
 import { useHousehold } from '@/services/households/queries';
-import { useUpdateSettings } from '@/services/settings/mutations';
 
 export default function EditHouseholdScreen(): ReactNode {
   const t = useTranslate();
   const { profileId = null, afterSave } = useLocalSearchParams<{ profileId?: string; afterSave?: string }>();
   const { data: record, error: recordError } = useHousehold(profileId);
   const { data: drafts, error: draftsError } = useDrafts();
-  const updateSettings = useUpdateSettings();
   const showToast = useShowToast();
 
-  const handleSaved = useCallback(
-    (savedProfileId: string) => {
-      updateSettings({ activeProfileId: savedProfileId });
-      showToast(t('editor.saved'));
-      if (afterSave === 'back') navigateBack();
-      else router.replace('/results/current');
-    },
-    [afterSave, showToast, t, updateSettings],
-  );
+  const handleSaved = useCallback(() => {
+    showToast(t('editor.saved'));
+    if (afterSave === 'back') navigateBack();
+    else router.replace('/results/current');
+  }, [afterSave, showToast, t]);
 
   const isMissing = profileId !== null && record === null;
   if (record === undefined || drafts === undefined || isMissing) {

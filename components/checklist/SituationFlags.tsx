@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { Disclosure } from '@/components/common/Disclosure';
@@ -12,7 +12,10 @@ export function SituationFlags({ profileId, flags }: { profileId: string; flags:
   const t = useTranslate();
   const { guidance } = useRules().pack;
   const { mutate: saveFlag } = useSaveChecklistFlag();
-  const options = DOCUMENT_FLAGS.map((flag) => ({ value: flag, label: t(`flag.${flag}`, guidance) }));
+  const options = useMemo(
+    () => DOCUMENT_FLAGS.map((flag) => ({ value: flag, label: t(`flag.${flag}`, guidance) })),
+    [guidance, t],
+  );
   const enabledOptions = options.filter(({ value }) => flags[value]);
   return (
     <Disclosure

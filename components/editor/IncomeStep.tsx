@@ -5,7 +5,7 @@ import { GlossaryLinks } from '@/components/common/GlossaryLinks';
 import { Typography } from '@/components/common/Typography';
 import { DeferredFields } from '@/components/editor/DeferredFields';
 import { EarnersCard } from '@/components/editor/EarnersCard';
-import { FollowUpQuestion } from '@/components/editor/FollowUpQuestion';
+import { FollowUpQuestion, RelevantQuestionsProvider } from '@/components/editor/FollowUpQuestion';
 import { ProfileAmountField, ProfileYesNoField } from '@/components/editor/ProfileFields';
 import { RareDeductions } from '@/components/editor/RareDeductions';
 import { TransfersCard } from '@/components/editor/TransfersCard';
@@ -25,13 +25,15 @@ export function IncomeStep(): ReactNode {
         <TransfersCard />
         <Card title={t('editor.otherIncome')}>
           <ProfileAmountField name="privateTransfer" field="privateTransfer" />
-          <FollowUpQuestion name="privateTransferIsRegular">
-            <ProfileYesNoField
-              name="privateTransferIsRegular"
-              label={t('editor.regularTransfer.label', guidance)}
-              hint={t('editor.regularTransfer.hint')}
-            />
-          </FollowUpQuestion>
+          <RelevantQuestionsProvider>
+            <FollowUpQuestion name="privateTransferIsRegular">
+              <ProfileYesNoField
+                name="privateTransferIsRegular"
+                label={t('editor.regularTransfer.label', guidance)}
+                hint={t('editor.regularTransfer.hint')}
+              />
+            </FollowUpQuestion>
+          </RelevantQuestionsProvider>
           <ProfileAmountField name="propertyIncome" field="propertyIncome" />
         </Card>
         <Card title={t('editor.expenses')}>

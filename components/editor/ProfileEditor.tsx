@@ -16,7 +16,7 @@ interface Props {
   record: HouseholdRecord | null;
   /** Only the draft that exists when the editor opens is offered. */
   draft: ProfileDraft | undefined;
-  onSaved: (profileId: string) => void;
+  onSaved: () => void;
 }
 
 /** Offers to resume a draft if there is one, then shows the form. */
@@ -38,7 +38,7 @@ export function ProfileEditor({ record, draft, onSaved }: Props): ReactNode {
         icon="create-outline"
         title={t('draft.title')}
         message={t('draft.message')}
-        action={{ label: t('draft.resume'), onPress: () => setInitialState(draft) }}
+        action={{ label: t('draft.resume'), onPress: () => setInitialState(draft ?? savedState) }}
       />
       <ConfirmButton
         label={t('draft.discard')}

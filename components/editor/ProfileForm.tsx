@@ -7,7 +7,6 @@ import { StepFlow } from '@/components/common/StepFlow';
 import { TextButton } from '@/components/common/TextButton';
 import { AssetsStep } from '@/components/editor/AssetsStep';
 import { DeleteProfileButton } from '@/components/editor/DeleteProfileButton';
-import { RelevantQuestionsProvider } from '@/components/editor/FollowUpQuestion';
 import { HouseholdStep } from '@/components/editor/HouseholdStep';
 import { IncomeStep } from '@/components/editor/IncomeStep';
 import { SituationStep } from '@/components/editor/SituationStep';
@@ -24,7 +23,7 @@ import { useRules } from '@/services/rules/queries';
 interface Props {
   title: string;
   initialState: ProfileDraft;
-  onSaved: (profileId: string) => void;
+  onSaved: () => void;
 }
 
 const STEP_COMPONENTS = {
@@ -44,9 +43,7 @@ const StepFields = memo(function StepFields({ form, name }: StepFieldsProps): Re
   const StepContent = STEP_COMPONENTS[name];
   return (
     <FormProvider {...form}>
-      <RelevantQuestionsProvider>
-        <StepContent />
-      </RelevantQuestionsProvider>
+      <StepContent />
     </FormProvider>
   );
 });
@@ -61,7 +58,7 @@ export const ProfileForm = memo(function ProfileForm({ title, initialState, onSa
     initialState.stepIndex,
   );
   const hasDraftFailed = useDraftAutosave(form, profileId, stepIndex);
-  const { mutate: saveProfile, isPending, isSuccess, isError } = useSaveProfile();
+  const { mutate: saveProfile, isPending, isSuccess, isError } = useSaveProfile(onSaved);
 
   const { name } = PROFILE_STEPS[stepIndex];
   const isLastStep = stepIndex === PROFILE_STEPS.length - 1;
@@ -69,7 +66,7 @@ export const ProfileForm = memo(function ProfileForm({ title, initialState, onSa
 
   function handleSave(): void {
     const content = validateAllSteps();
-    if (content && !isSaving) saveProfile({ profileId, content, pack }, { onSuccess: onSaved });
+    if (content && !isSaving) saveProfile({ profileId, content, pack });
   }
 
   return (

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { GlossaryLinks } from '@/components/common/GlossaryLinks';
-import { FollowUpQuestion } from '@/components/editor/FollowUpQuestion';
+import { FollowUpQuestion, RelevantQuestionsProvider } from '@/components/editor/FollowUpQuestion';
 import { useProfileField } from '@/components/editor/use-profile-field';
 import type { ProfileFlag } from '@/engine/household/profile';
 import { getImpliedFlags, resolveFlags } from '@/engine/profile-form/flags';
@@ -67,9 +67,11 @@ export function SituationStep(): ReactNode {
   }));
   return (
     <>
-      <FollowUpQuestion name="nobodyCanWork">
-        <WorkAbilityCard />
-      </FollowUpQuestion>
+      <RelevantQuestionsProvider>
+        <FollowUpQuestion name="nobodyCanWork">
+          <WorkAbilityCard />
+        </FollowUpQuestion>
+      </RelevantQuestionsProvider>
       <Card>
         <ChoiceField
           layout="row"

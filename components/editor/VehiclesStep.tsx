@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { GlossaryLinks } from '@/components/common/GlossaryLinks';
 import { DeferredFields } from '@/components/editor/DeferredFields';
-import { FollowUpQuestion } from '@/components/editor/FollowUpQuestion';
+import { FollowUpQuestion, RelevantQuestionsProvider } from '@/components/editor/FollowUpQuestion';
 import { ProfileChoiceField } from '@/components/editor/ProfileFields';
 import { VehicleCard } from '@/components/editor/VehicleCard';
 import { MAX_VEHICLE_COUNT } from '@/engine/household/types';
@@ -39,7 +39,7 @@ export function VehiclesStep(): ReactNode {
     onPress: handleAdd,
   } as const;
   return (
-    <>
+    <RelevantQuestionsProvider>
       {fields.map(({ id }, index) => (
         <DeferredFields key={id} isOnScreen={index === 0}>
           <VehicleCard index={index} onRemove={() => remove(index)} />
@@ -68,6 +68,6 @@ export function VehiclesStep(): ReactNode {
           <GlossaryLinks terms={['vehicleValue']} />
         </>
       )}
-    </>
+    </RelevantQuestionsProvider>
   );
 }

@@ -35,7 +35,7 @@ export function RejectionForm({ householdQuery, existingCase, onSaved }: Props):
   const [stepIndex, setStepIndex] = useState(0);
   const [values, setValues] = useState(toNoticeFormValues(existingCase));
   const { hasFailed, invalidFieldRef, reportFailure } = useValidationFailure();
-  const { mutate: saveCase, isPending, isSuccess } = useSaveRejectionCase();
+  const { mutate: saveCase, isPending, isSuccess } = useSaveRejectionCase(onSaved);
   const step = STEPS[stepIndex];
   const record = householdQuery.data;
   const parsed = parseNoticeForm(values, packs, today);
@@ -49,10 +49,7 @@ export function RejectionForm({ householdQuery, existingCase, onSaved }: Props):
     if (step === 'profile') return setStepIndex(stepIndex + 1);
 
     const review = reviewDecision(record, notice, packs);
-    saveCase(
-      { caseId: existingCase?.id ?? null, profileId: record.id, notice, review },
-      { onSuccess: onSaved },
-    );
+    saveCase({ caseId: existingCase?.id ?? null, profileId: record.id, notice, review });
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FigureLine } from '@/components/common/FigureLine';
@@ -8,7 +8,13 @@ import { useTranslate } from '@/hooks/use-translate';
 import { listRangeFigures } from '@/lib/text/verdicts';
 
 /** One bar for each benefit on the chart's wage axis, which ends where the benefit does. */
-export function LimitBars({ limits, maxWage }: { limits: BenefitLimit[]; maxWage: number }): ReactNode {
+export const LimitBars = memo(function LimitBars({
+  limits,
+  maxWage,
+}: {
+  limits: BenefitLimit[];
+  maxWage: number;
+}): ReactNode {
   const t = useTranslate();
   return (
     <View role="list" style={styles.list}>
@@ -26,7 +32,7 @@ export function LimitBars({ limits, maxWage }: { limits: BenefitLimit[]; maxWage
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },

@@ -26,7 +26,7 @@ export function saveChecklistFlag(database: Database, flag: ChecklistFlagInput):
 
 /** Clears the ticks and keeps the flags. */
 export function resetChecklist(database: Database, profileId: string): Promise<void> {
-  return database.runTransaction((connection) =>
-    connection.runAsync('DELETE FROM ChecklistItem WHERE profileId = ?', [profileId]),
-  );
+  return database.runTransaction(async (connection) => {
+    await connection.runAsync('DELETE FROM ChecklistItem WHERE profileId = ?', [profileId]);
+  });
 }

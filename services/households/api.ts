@@ -87,31 +87,35 @@ async function readRecord(connection: SqlConnection, profileId: string): Promise
 }
 
 /** Serializes every answer of a profile except its label. */
-function serializeAnswers(record: HouseholdRecord | null): string {
-  return JSON.stringify([record?.place, record?.tenure, record?.flags, record?.household]);
+function serializeAnswers({ place, tenure, flags, household }: HouseholdRecord): string {
+  return JSON.stringify([place, tenure, flags, household]);
 }
 
-/** Runs `edit`, and marks the profile's saved results and cases stale if it changed an answer. */
+/** Runs `edit` and returns the record. If an answer changed, saved results and cases become stale. */
 export async function applyProfileEdit(
   connection: SqlConnection,
   profileId: string,
   edit: (previous: HouseholdRecord | null) => Promise<unknown>,
-): Promise<void> {
+): Promise<HouseholdRecord> {
   const previous = await readRecord(connection, profileId);
   await edit(previous);
-  if (!previous || serializeAnswers(previous) === serializeAnswers(await readRecord(connection, profileId)))
-    return;
+  const current = await readRecord(connection, profileId);
+  if (!current) throw new Error(`No HouseholdProfile with id=${profileId}`);
 
-  await connection.runAsync('UPDATE CalcResult SET stale = 1 WHERE profileId = ?', [profileId]);
-  await connection.runAsync('UPDATE RejectionCase SET stale = 1 WHERE profileId = ?', [profileId]);
+  if (previous && serializeAnswers(previous) !== serializeAnswers(current)) {
+    await connection.runAsync('UPDATE CalcResult SET stale = 1 WHERE profileId = ?', [profileId]);
+    await connection.runAsync('UPDATE RejectionCase SET stale = 1 WHERE profileId = ?', [profileId]);
+  }
+  return current;
 }
 
-/** Saves the profile, its stale marks and the removal of its draft in one transaction. Returns its id. */
-export async function saveProfile(database: Database, input: ProfileInput, now: Date): Promise<string> {
+/** Saves the profile, its stale marks and the removal of its draft in one transaction. */
+export function saveProfile(database: Database, input: ProfileInput, now: Date): Promise<HouseholdRecord> {
   const { label, place, tenure, flags, household } = input.content;
   const id = input.profileId ?? nanoid();
-  await database.runTransaction(async (connection) => {
-    await applyProfileEdit(connection, id, async (previous) => {
+  return database.runTransaction(async (connection) => {
+    await deleteDraftRow(connection, input.profileId);
+    return applyProfileEdit(connection, id, async (previous) => {
       await upsertRow(connection, 'HouseholdProfile', {
         id,
         label,
@@ -127,9 +131,7 @@ export async function saveProfile(database: Database, input: ProfileInput, now: 
       });
       await writeEntryRows(connection, id, household, previous?.household);
     });
-    await deleteDraftRow(connection, input.profileId);
   });
-  return id;
 }
 
 export function deleteProfile(database: Database, profileId: string): Promise<void> {
@@ -144,10 +146,10 @@ export interface ApplicationDateInput {
 }
 
 export function saveApplicationDate(database: Database, input: ApplicationDateInput): Promise<void> {
-  return database.runTransaction((connection) =>
-    connection.runAsync('UPDATE HouseholdProfile SET applicationDate = ? WHERE id = ?', [
+  return database.runTransaction(async (connection) => {
+    await connection.runAsync('UPDATE HouseholdProfile SET applicationDate = ? WHERE id = ?', [
       input.applicationDate,
       input.profileId,
-    ]),
-  );
+    ]);
+  });
 }

@@ -12,8 +12,15 @@ import type { HouseholdRecord } from '@/services/households/types';
 import { useRecordMutation, type Mutation } from '@/services/records/mutations';
 import { useUpdateSettings } from '@/services/settings/mutations';
 
-export function useSaveProfile(): Mutation<ProfileInput, string> {
-  return useRecordMutation(saveProfile);
+/** Saves a profile and makes it the active household. */
+export function useSaveProfile(onSaved: () => void): Mutation<ProfileInput, HouseholdRecord> {
+  const activateHousehold = useActivateHousehold();
+  return useRecordMutation(saveProfile, {
+    onSuccess(record) {
+      activateHousehold(record);
+      onSaved();
+    },
+  });
 }
 
 export function useDeleteProfile(onSuccess: () => void): Mutation<string> {

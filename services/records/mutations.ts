@@ -9,11 +9,11 @@ import { RECORDS_KEY } from '@/services/records/queries';
 
 export type Mutation<Input = void, Output = void> = UseMutationResult<Output, Error, Input>;
 
-interface MutationCallbacks<Input> {
+interface MutationCallbacks<Input, Output> {
   /** Applies an optimistic update before the write. */
   onMutate?: (input: Input) => void;
-  /** Runs after the commit and before the refetch, while a deleted record's screen is still mounted. */
-  onSuccess?: () => void;
+  /** Runs after the commit and before the refetch, so that navigation does not wait for it. */
+  onSuccess?: (output: Output) => void;
 }
 
 /** Returns the handler that tells the user that a write failed. */
@@ -26,19 +26,20 @@ export function useWriteErrorHandler(): () => void {
 /** A write to SQLite. It reports a failure, and settles once the visible records are read again. */
 export function useRecordMutation<Input, Output>(
   write: (database: Database, input: Input, now: Date) => Promise<Output>,
-  callbacks?: MutationCallbacks<Input>,
+  { onMutate, onSuccess }: MutationCallbacks<Input, Output> = {},
 ): Mutation<Input, Output> {
   const { database, getCurrentTime } = useDependencies();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: Input) => write(database, input, getCurrentTime()),
-    ...callbacks,
+    onMutate,
     onError: useWriteErrorHandler(),
-    onSettled: () => {
+    onSuccess: (output) => {
       // Unobserved records are dropped, so that a screen opened later never starts from old data.
       queryClient.removeQueries({ queryKey: [RECORDS_KEY], type: 'inactive' });
-      return queryClient.invalidateQueries({ queryKey: [RECORDS_KEY] });
+      onSuccess?.(output);
     },
+    onSettled: () => queryClient.invalidateQueries({ queryKey: [RECORDS_KEY] }),
   });
 }
 

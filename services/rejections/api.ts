@@ -29,6 +29,7 @@ export type CaseClosedInput = Pick<RejectionCase, 'id' | 'closed'>;
 
 const SELECT_CASES = `SELECT id, profileId, noticeDate, decisionDate, benefit, noticeCategory, stale, closed,
   causes, review FROM RejectionCase`;
+const SELECT_CASE_BY_ID = `${SELECT_CASES} WHERE id = ?`;
 
 function parseCaseRow({ causes, review, stale, closed, ...columns }: CaseRow): RejectionCase {
   return {
@@ -45,12 +46,11 @@ export async function listRejectionCases(database: Database, profileId: string):
 }
 
 export async function readRejectionCase(database: Database, caseId: string): Promise<RejectionCase | null> {
-  const [row] = await database.queryRows<CaseRow>(`${SELECT_CASES} WHERE id = ?`, [caseId]);
+  const [row] = await database.queryRows<CaseRow>(SELECT_CASE_BY_ID, [caseId]);
   return row ? parseCaseRow(row) : null;
 }
 
-/** Returns the id of the case. */
-export async function saveRejectionCase(database: Database, input: RejectionCaseInput): Promise<string> {
+export function saveRejectionCase(database: Database, input: RejectionCaseInput): Promise<RejectionCase> {
   const { causes, ...review } = input.review;
   const row = {
     id: input.caseId ?? nanoid(),
@@ -60,8 +60,11 @@ export async function saveRejectionCase(database: Database, input: RejectionCase
     causes: JSON.stringify(causes),
     review: JSON.stringify(review),
   };
-  await database.runTransaction((connection) => upsertRow(connection, 'RejectionCase', row));
-  return row.id;
+  return database.runTransaction(async (connection) => {
+    await upsertRow(connection, 'RejectionCase', row);
+    const [savedRow] = await connection.getAllAsync<CaseRow>(SELECT_CASE_BY_ID, [row.id]);
+    return parseCaseRow(savedRow);
+  });
 }
 
 /** Returns null until the user has edited the generated appeal draft. */
@@ -74,15 +77,15 @@ export async function readAppealText(database: Database, caseId: string): Promis
 }
 
 export function saveAppealText(database: Database, { id, appealText }: AppealTextInput): Promise<void> {
-  return database.runTransaction((connection) =>
-    connection.runAsync('UPDATE RejectionCase SET appealText = ? WHERE id = ?', [appealText, id]),
-  );
+  return database.runTransaction(async (connection) => {
+    await connection.runAsync('UPDATE RejectionCase SET appealText = ? WHERE id = ?', [appealText, id]);
+  });
 }
 
 export function saveCaseClosed(database: Database, { id, closed }: CaseClosedInput): Promise<void> {
-  return database.runTransaction((connection) =>
-    connection.runAsync('UPDATE RejectionCase SET closed = ? WHERE id = ?', [closed, id]),
-  );
+  return database.runTransaction(async (connection) => {
+    await connection.runAsync('UPDATE RejectionCase SET closed = ? WHERE id = ?', [closed, id]);
+  });
 }
 
 export function deleteRejectionCase(database: Database, caseId: string): Promise<void> {

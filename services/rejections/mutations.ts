@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { useAutosave, useRecordMutation, type Autosave, type Mutation } from '@/services/records/mutations';
 import {
   deleteRejectionCase,
@@ -8,10 +10,19 @@ import {
   type CaseClosedInput,
   type RejectionCaseInput,
 } from '@/services/rejections/api';
-import { APPEAL_TEXT_KEY } from '@/services/rejections/queries';
+import { APPEAL_TEXT_KEY, getRejectionCaseKey } from '@/services/rejections/queries';
+import type { RejectionCase } from '@/services/rejections/types';
 
-export function useSaveRejectionCase(): Mutation<RejectionCaseInput, string> {
-  return useRecordMutation(saveRejectionCase);
+export function useSaveRejectionCase(
+  onSaved: (caseId: string) => void,
+): Mutation<RejectionCaseInput, RejectionCase> {
+  const queryClient = useQueryClient();
+  return useRecordMutation(saveRejectionCase, {
+    onSuccess(rejectionCase) {
+      queryClient.setQueryData(getRejectionCaseKey(rejectionCase.id), rejectionCase);
+      onSaved(rejectionCase.id);
+    },
+  });
 }
 
 export function useSaveCaseClosed(): Mutation<CaseClosedInput> {

@@ -7,6 +7,10 @@ import type { RejectionCase } from '@/services/rejections/types';
 
 export const APPEAL_TEXT_KEY = [RECORDS_KEY, 'appealText'] as const;
 
+export function getRejectionCaseKey(caseId: string): readonly unknown[] {
+  return [RECORDS_KEY, 'rejectionCase', caseId];
+}
+
 export function useRejectionCases(profileId: string): UseQueryResult<RejectionCase[]> {
   const { database } = useDependencies();
   return useQuery({
@@ -18,7 +22,7 @@ export function useRejectionCases(profileId: string): UseQueryResult<RejectionCa
 export function useRejectionCase(caseId: string): UseQueryResult<RejectionCase | null> {
   const { database } = useDependencies();
   return useQuery({
-    queryKey: [RECORDS_KEY, 'rejectionCase', caseId],
+    queryKey: getRejectionCaseKey(caseId),
     queryFn: () => readRejectionCase(database, caseId),
   });
 }

@@ -108,19 +108,13 @@ for (const [reducedMotion, isAnimated] of [
     await page.emulateMedia({ reducedMotion });
     await app.launch('/compare');
     await app.selectOption('format.people', { count: 1 });
-    await page.evaluate(() => {
-      window.transforms = new Set();
-      const observer = new MutationObserver((records) =>
-        records.forEach(({ target }) => window.transforms.add(target.style.transform)),
-      );
-      observer.observe(document.body, { subtree: true, attributeFilter: ['style'] });
-    });
+    await page.clock.pauseAt(new Date('2027-01-07T11:00:00+09:00'));
     await app.fillInput('result.recognizedIncome', '900만');
-    await page.waitForFunction(() => window.transforms.has('scaleX(1)'));
-    expect(
-      await page.evaluate(() =>
-        [...window.transforms].some((transform) => transform.startsWith('scaleX(0.')),
-      ),
-    ).toBe(isAnimated);
+    const fill = app.getCard('Livelihood').locator('[style*="scaleX"]');
+    await expect(async () => {
+      await page.clock.runFor(50);
+      expect(await fill.getAttribute('style')).not.toContain('scaleX(0)');
+    }).toPass();
+    await expect(fill).toHaveAttribute('style', isAnimated ? /scaleX\(0\./ : /scaleX\(1\)/);
   });
 }

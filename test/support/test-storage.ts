@@ -22,7 +22,11 @@ export async function buildDatabaseFile(populate) {
 
 /** Saves `profile` with its obligation answers, and returns the stored record. */
 export async function insertProfile(database, profile = buildProfile()) {
-  const profileId = await saveProfile(database, { profileId: null, content: profile, pack: PACK_2027 }, NOW);
+  const { id: profileId } = await saveProfile(
+    database,
+    { profileId: null, content: profile, pack: PACK_2027 },
+    NOW,
+  );
   if (profile.obligation) await saveObligationAnswers(database, { profileId, answers: profile.obligation });
   return readHousehold(database, profileId);
 }
