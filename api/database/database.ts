@@ -7,6 +7,8 @@ type Task<Result> = (connection: SqlConnection) => Promise<Result>;
 
 export interface Database {
   queryRows<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+  /** Runs a `task` of exactly one statement, which is atomic without a transaction. */
+  runStatement(task: Task<unknown>): Promise<void>;
   /** Runs `task` in one transaction. It must use only the connection that it is given. */
   runTransaction<Result>(task: Task<Result>): Promise<Result>;
   /** Like `runTransaction`, then removes the deleted bytes from the write-ahead log. */
@@ -72,6 +74,9 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
 
   return {
     queryRows: (sql, params = []) => runAfter(lastWrite, (connection) => connection.getAllAsync(sql, params)),
+    async runStatement(task) {
+      await runExclusive(task);
+    },
     runTransaction,
     async runDeletion(task) {
       await runTransaction(task);

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 import { gzipSync } from 'node:zlib';
 
 import { runCommand } from '@/dev/commands/command-line';
@@ -33,11 +34,11 @@ function readFiles(directory: string, extension?: string): Buffer[] {
   return listFiles(directory, extension).map((path) => readFileSync(path));
 }
 
-function measureExports(): Measurement[] {
+function measureExports(bytecodePlatforms: string[]): Measurement[] {
   const gzippedScripts = readFiles(WEB_DIRECTORY, '.js').map((script) => gzipSync(script));
   return [
     { name: 'web JS, gzipped', bytes: sumBytes(gzippedScripts), maxBytes: MAX_WEB_GZIP_BYTES },
-    ...['android', 'ios'].map((platform) => ({
+    ...bytecodePlatforms.map((platform) => ({
       name: `${platform} Hermes bytecode`,
       bytes: sumBytes(readFiles(join(NATIVE_DIRECTORY, '_expo/static/js', platform), '.hbc')),
       maxBytes: MAX_BYTECODE_BYTES,
@@ -57,7 +58,9 @@ function listBundledSources(): string[] {
 }
 
 runCommand(() => {
-  const measurements = measureExports();
+  const { values } = parseArgs({ options: { 'no-bytecode': { type: 'boolean' } } });
+  const bytecodePlatforms = values['no-bytecode'] ? [] : ['android', 'ios'];
+  const measurements = measureExports(bytecodePlatforms);
   console.table(measurements);
   const oversized = measurements.filter(({ bytes, maxBytes }) => bytes > maxBytes);
   if (oversized.length > 0) throw new Error(`Over budget: ${oversized.map(({ name }) => name).join(', ')}`);

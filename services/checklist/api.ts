@@ -17,16 +17,16 @@ export interface ChecklistFlagInput {
 
 export function saveChecklistItem(database: Database, item: ChecklistItemInput): Promise<void> {
   const row = { id: `${item.profileId}:${item.docKey}`, ...item };
-  return database.runTransaction((connection) => upsertRow(connection, 'ChecklistItem', row));
+  return database.runStatement((connection) => upsertRow(connection, 'ChecklistItem', row));
 }
 
 export function saveChecklistFlag(database: Database, flag: ChecklistFlagInput): Promise<void> {
-  return database.runTransaction((connection) => upsertRow(connection, 'ChecklistFlag', { ...flag }));
+  return database.runStatement((connection) => upsertRow(connection, 'ChecklistFlag', { ...flag }));
 }
 
 /** Clears the ticks and keeps the flags. */
 export function resetChecklist(database: Database, profileId: string): Promise<void> {
-  return database.runTransaction(async (connection) => {
-    await connection.runAsync('DELETE FROM ChecklistItem WHERE profileId = ?', [profileId]);
-  });
+  return database.runStatement((connection) =>
+    connection.runAsync('DELETE FROM ChecklistItem WHERE profileId = ?', [profileId]),
+  );
 }

@@ -15,9 +15,9 @@ export async function listDrafts(database: Database): Promise<ProfileDraft[]> {
   return rows.map((row) => ({ ...row, formValues: JSON.parse(row.formValues) }));
 }
 
-export function saveDraft(database: Database, draft: ProfileDraft): Promise<void> {
+export function writeDraftRow(connection: SqlConnection, draft: ProfileDraft): Promise<void> {
   const row = { id: getDraftId(draft.profileId), ...draft, formValues: JSON.stringify(draft.formValues) };
-  return database.runTransaction((connection) => upsertRow(connection, 'ProfileDraft', row));
+  return upsertRow(connection, 'ProfileDraft', row);
 }
 
 export async function deleteDraftRow(connection: SqlConnection, profileId: string | null): Promise<void> {

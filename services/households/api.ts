@@ -146,10 +146,10 @@ export interface ApplicationDateInput {
 }
 
 export function saveApplicationDate(database: Database, input: ApplicationDateInput): Promise<void> {
-  return database.runTransaction(async (connection) => {
-    await connection.runAsync('UPDATE HouseholdProfile SET applicationDate = ? WHERE id = ?', [
+  return database.runStatement((connection) =>
+    connection.runAsync('UPDATE HouseholdProfile SET applicationDate = ? WHERE id = ?', [
       input.applicationDate,
       input.profileId,
-    ]);
-  });
+    ]),
+  );
 }

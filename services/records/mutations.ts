@@ -1,5 +1,5 @@
-import { useMutation, useQueryClient, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import type { Database } from '@/api/database/database';
 import { useDependencies } from '@/api/dependencies';
@@ -41,33 +41,4 @@ export function useRecordMutation<Input, Output>(
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: [RECORDS_KEY] }),
   });
-}
-
-export interface Autosave<Input> {
-  save: (input: Input) => void;
-  /** True while the latest write has failed. */
-  hasFailed: boolean;
-}
-
-/** A write that runs on every keystroke. It shows no toast, and invalidates only `queryKey`. */
-export function useAutosave<Input>(
-  write: (database: Database, input: Input) => Promise<void>,
-  queryKey: QueryKey,
-): Autosave<Input> {
-  const { database } = useDependencies();
-  const queryClient = useQueryClient();
-  const [hasFailed, setHasFailed] = useState(false);
-  const save = useCallback(
-    (input: Input) => {
-      write(database, input).then(
-        () => {
-          setHasFailed(false);
-          void queryClient.invalidateQueries({ queryKey });
-        },
-        () => setHasFailed(true),
-      );
-    },
-    [database, queryClient, queryKey, write],
-  );
-  return { save, hasFailed };
 }

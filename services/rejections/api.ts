@@ -76,16 +76,17 @@ export async function readAppealText(database: Database, caseId: string): Promis
   return row?.appealText ?? null;
 }
 
-export function saveAppealText(database: Database, { id, appealText }: AppealTextInput): Promise<void> {
-  return database.runTransaction(async (connection) => {
-    await connection.runAsync('UPDATE RejectionCase SET appealText = ? WHERE id = ?', [appealText, id]);
-  });
+export async function writeAppealText(
+  connection: SqlConnection,
+  { id, appealText }: AppealTextInput,
+): Promise<void> {
+  await connection.runAsync('UPDATE RejectionCase SET appealText = ? WHERE id = ?', [appealText, id]);
 }
 
 export function saveCaseClosed(database: Database, { id, closed }: CaseClosedInput): Promise<void> {
-  return database.runTransaction(async (connection) => {
-    await connection.runAsync('UPDATE RejectionCase SET closed = ? WHERE id = ?', [closed, id]);
-  });
+  return database.runStatement((connection) =>
+    connection.runAsync('UPDATE RejectionCase SET closed = ? WHERE id = ?', [closed, id]),
+  );
 }
 
 export function deleteRejectionCase(database: Database, caseId: string): Promise<void> {

@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useAutosave, useRecordMutation, type Autosave, type Mutation } from '@/services/records/mutations';
+import { useAutosave, type Autosave } from '@/services/records/autosave';
+import { useRecordMutation, type Mutation } from '@/services/records/mutations';
 import {
   deleteRejectionCase,
-  saveAppealText,
+  writeAppealText,
   saveCaseClosed,
   saveRejectionCase,
   type AppealTextInput,
@@ -34,5 +35,5 @@ export function useDeleteRejectionCase(onSuccess: () => void): Mutation<string> 
 }
 
 export function useSaveAppealText(): Autosave<AppealTextInput> {
-  return useAutosave(saveAppealText, APPEAL_TEXT_KEY);
+  return useAutosave(writeAppealText, APPEAL_TEXT_KEY);
 }

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
+import { listDrafts } from '@/services/drafts/api';
 import { countHouseholds } from '@/services/households/api';
-import { advanceTime, failCommits, pressControl, renderApp, typeText } from '@/test/screens/render-app';
+import { advanceTime, failWrites, pressControl, renderApp, typeText } from '@/test/screens/render-app';
 import { buildProfile } from '@/test/support/builders';
 
 const MEDICAL_COSTS = 'Continuing medical costs (의료비)';
@@ -68,12 +69,28 @@ test('a failed Save keeps the form and does not say saved', async () => {
   const { connection } = await openIncomeStep();
   await typeText(MEDICAL_COSTS, '12만');
   await continueToLastStep();
-  failCommits(connection);
+  failWrites(connection);
   await pressControl('button', 'Save');
   expect(screen.getByText(/tap Save again/)).toBeOnTheScreen();
   expect(screen.queryByText(/saved/i)).toBeNull();
   for (let count = 0; count < 3; count += 1) await pressControl('button', 'Back');
   expect(screen.getByLabelText(MEDICAL_COSTS)).toHaveDisplayValue('12만');
+});
+
+test('a burst of keystrokes stores the last text in one write', async () => {
+  const { connection, database } = await openIncomeStep();
+  connection.onStatement = jest.fn();
+  for (const text of ['1', '12', '12만']) fireEvent.changeText(screen.getByLabelText(MEDICAL_COSTS), text);
+  await advanceTime();
+  expect(connection.onStatement.mock.calls.filter(([sql]) => sql.startsWith('INSERT'))).toHaveLength(1);
+  expect(await listDrafts(database)).toMatchObject([{ formValues: { medicalCosts: '12만' } }]);
+});
+
+test('a draft that cannot be stored is reported', async () => {
+  const { connection } = await openIncomeStep();
+  failWrites(connection);
+  await typeText(MEDICAL_COSTS, '12만');
+  expect(screen.getByText(/The draft can't be stored/)).toBeOnTheScreen();
 });
 
 test('a double tap on Save creates one household', async () => {

@@ -53,8 +53,8 @@ export async function typeText(label, text) {
   await advanceTime();
 }
 
-export function failCommits(connection) {
+export function failWrites(connection) {
   connection.onStatement = (sql) => {
-    if (sql === 'COMMIT') throw new Error('disk full');
+    if (/^(INSERT|UPDATE|DELETE)/.test(sql)) throw new Error('disk full');
   };
 }

@@ -4,7 +4,7 @@ import { printAsync } from 'expo-print';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
 
-import { failCommits, pressControl, renderApp, typeText } from '@/test/screens/render-app';
+import { failWrites, pressControl, renderApp, typeText } from '@/test/screens/render-app';
 import { buildObligation, buildPension, buildProfile, buildVehicle } from '@/test/support/builders';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
@@ -56,7 +56,7 @@ describe('checklist', () => {
 
   test('a tick that cannot be stored is taken back', async () => {
     const { connection } = await renderApp('/checklist', { profiles });
-    failCommits(connection);
+    failWrites(connection);
     await pressControl('checkbox', /ID card/);
     expect(screen.getByText('Ready: 0/4')).toBeOnTheScreen();
     expect(screen.getByText(/could not be stored/)).toBeOnTheScreen();

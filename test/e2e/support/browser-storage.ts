@@ -12,7 +12,6 @@ async function closeApp(page) {
 }
 
 async function readPoolFiles(page) {
-  await closeApp(page);
   const files = await page.evaluate(async ({ directoryName }) => {
     const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle(directoryName);
     const entries = [];
@@ -25,6 +24,7 @@ async function readPoolFiles(page) {
 }
 
 async function findDatabaseFile(page) {
+  await closeApp(page);
   const files = await readPoolFiles(page);
   return files.find(({ bytes }) => bytes.subarray(0, POOL.headerSize).includes(`${POOL.databaseName}\0`));
 }
@@ -32,6 +32,10 @@ async function findDatabaseFile(page) {
 /** Returns every byte that SQLite has on disk, journals included. */
 export async function readStoredBytes(page) {
   return Buffer.concat((await readPoolFiles(page)).map(({ bytes }) => bytes));
+}
+
+export function waitUntilStored(page, text) {
+  return expect(async () => expect((await readStoredBytes(page)).includes(text)).toBe(true)).toPass();
 }
 
 export async function readDatabaseFile(page) {
