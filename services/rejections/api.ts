@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 
-import { upsertRow } from '@/api/database/connection';
+import { upsertRow, type SqlConnection } from '@/api/database/connection';
 import type { Database } from '@/api/database/database';
 import type { DecisionReview, RejectionNotice } from '@/engine/rejection/types';
 import type { RejectionCase } from '@/services/rejections/types';
