@@ -30,7 +30,7 @@ export function SourceList(): ReactNode {
           <MenuRow
             icon="globe"
             label={selectPackText(title, titleEn, t)}
-            caption={new URL(url).hostname}
+            caption={new URL(url).hostname.replace('www.', '')}
             onPress={() => openSource(url)}
           />
           {url === openedUrl && (
