@@ -25,12 +25,13 @@ interface Props {
 export function CauseCard({ cause, rank, rejectionCase: { review, noticeCategory } }: Props): ReactNode {
   const t = useTranslate();
   const { pack } = useRules();
-  const { sentence, figures } = explainCause(cause, t);
+  const { unknowns } = review.assessment;
+  const { sentence, figures } = explainCause(cause, unknowns, t);
   const source = describeCitations(selectCitations(review.citations, cause.ruleIds), t);
   const badges = (
     <Row>
       {cause.category === noticeCategory && <Badge tone="brand" icon="mail-open" label={t('cause.named')} />}
-      {cause.isDecisive && <Badge tone="warning" label={t('cause.decisive')} />}
+      {cause.isDecisive && unknowns.length === 0 && <Badge tone="warning" label={t('cause.decisive')} />}
     </Row>
   );
   return (

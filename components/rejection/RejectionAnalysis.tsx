@@ -43,6 +43,7 @@ export function RejectionAnalysis({
   const verdictToday = getRow(verdicts, 'type', review.verdict.type);
   const recommendation = recommendAction(review.verdict, verdictToday);
   const isUnchanged = isSameJudgement(review, { assessment, verdict: verdictToday });
+  const isProvisional = review.assessment.unknowns.length > 0;
   const params = { caseId: id };
 
   return (
@@ -64,7 +65,7 @@ export function RejectionAnalysis({
         {rejectionCase.stale && (
           <Notice tone="warning" title={t('rejection.staleTitle')} message={t('rejection.staleMessage')} />
         )}
-        {review.assessment.unknowns.length > 0 && (
+        {isProvisional && (
           <Notice tone="warning" title={t('provisional.title')} message={t('provisional.omitted')} />
         )}
         <JudgementCard
@@ -84,7 +85,11 @@ export function RejectionAnalysis({
           <Typography color="secondary">{t('cause.twoReadings')}</Typography>
         )}
         {!review.causes.some(({ isSupported }) => isSupported) && (
-          <Notice tone="brand" title={t('cause.noneTitle')} message={t('cause.noneMessage')} />
+          <Notice
+            tone="brand"
+            title={t('cause.noneTitle')}
+            message={t(isProvisional ? 'cause.noneProvisional' : 'cause.noneMessage')}
+          />
         )}
         {review.causes.map((cause, index) => (
           <CauseCard key={index} cause={cause} rank={index + 1} rejectionCase={rejectionCase} />

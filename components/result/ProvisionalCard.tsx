@@ -7,7 +7,7 @@ import { Typography } from '@/components/common/Typography';
 import { ReadingLabel } from '@/components/result/ReadingLabel';
 import type { ResultProps } from '@/components/result/types';
 import { useTranslate } from '@/hooks/use-translate';
-import { describeAmountRef } from '@/lib/text/household';
+import { describeAmountRefs } from '@/lib/text/household';
 import { listRangeFigures } from '@/lib/text/verdicts';
 import { useRules } from '@/services/rules/queries';
 
@@ -18,11 +18,11 @@ export const ProvisionalCard = memo(function ProvisionalCard({
 }: ResultProps): ReactNode {
   const t = useTranslate();
   const { guidance } = useRules().pack;
-  const names = unknowns.map((ref) => describeAmountRef(ref, t));
+  const names = describeAmountRefs(unknowns, t);
   return (
     <Card title={t('provisional.title')}>
       <Typography>
-        {t(names.length === 1 ? 'provisional.single' : 'provisional.several', { names: names.join(', ') })}
+        {t(unknowns.length === 1 ? 'provisional.single' : 'provisional.several', { names })}
       </Typography>
       {readings.map(({ carTestRuleId, benefitStatuses }) => (
         <Fragment key={carTestRuleId}>

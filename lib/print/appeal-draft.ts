@@ -7,7 +7,7 @@ import { i18n, TRANSLATORS } from '@/lib/i18n';
 import type { PrintablePage } from '@/lib/print/page';
 import { describeTransferNames } from '@/lib/text/causes';
 import { describeCitations, type Figure } from '@/lib/text/common';
-import { describeAmountRef } from '@/lib/text/household';
+import { describeAmountRefs } from '@/lib/text/household';
 
 // An appeal is for the office, so it is Korean whatever the app's language.
 const t = TRANSLATORS.ko;
@@ -36,9 +36,7 @@ function describeCalculation({ assessment, verdict }: DecisionReview): Reason {
   ];
   if (hasTwoReadings) sentences.unshift(`${t(`carTest.name.${reading.carTestRuleId}`)},`);
   if (unknowns.length > 0) {
-    sentences.push(
-      tPrint('appeal.unknowns', { names: unknowns.map((ref) => describeAmountRef(ref, t)).join(', ') }),
-    );
+    sentences.push(tPrint('appeal.unknowns', { names: describeAmountRefs(unknowns, t) }));
   } else if (status === 'eligible') {
     sentences.push(tPrint('appeal.withinThreshold'));
   }

@@ -1,30 +1,42 @@
 import type { TFunction } from 'i18next';
 
 import type { BenefitType } from '@/engine/benefits';
+import type { AmountRef } from '@/engine/household/amounts';
 import { getAppealRoute } from '@/engine/rejection/review';
 import type { Finding, IncomeComparison } from '@/engine/rejection/types';
 import type { RulesPack } from '@/engine/rules/schema';
 import { describeAmount, listNonZeroFigures, type Explanation, type Figure } from '@/lib/text/common';
+import { describeAmountRefs } from '@/lib/text/household';
+import { describeResultAmount } from '@/lib/text/result-rows';
 import { describeVehicleName, describeVehicleReason } from '@/lib/text/vehicles';
 
 type AmountCause = Extract<Finding, { evidence: IncomeComparison }>;
 
-function listComparisonFigures({ category, evidence }: AmountCause, t: TFunction): Figure[] {
+function listComparisonFigures(
+  { category, evidence }: AmountCause,
+  isProvisional: boolean,
+  t: TFunction,
+): Figure[] {
   const isTransfer = category === 'publicTransfer';
   return [
     {
       label: t(isTransfer ? 'cause.countedInFull' : 'result.recognizedIncome'),
-      value: describeAmount(evidence.incomeWith, t),
+      value: describeResultAmount(evidence.incomeWith, isProvisional, t),
     },
     {
       label: t(isTransfer ? 'cause.countedCorrectly' : 'cause.incomeWithout'),
-      value: describeAmount(evidence.incomeWithout, t),
+      value: describeResultAmount(evidence.incomeWithout, isProvisional, t),
     },
     { label: t('cause.threshold'), value: describeAmount(evidence.threshold, t) },
   ];
 }
 
-function describeEffect({ isDecisive, impact, evidence }: AmountCause, t: TFunction): string {
+function describeEffect(
+  { isDecisive, impact, evidence }: AmountCause,
+  unknowns: AmountRef[],
+  t: TFunction,
+): string {
+  if (unknowns.length > 0) return t('cause.effect.unknown', { names: describeAmountRefs(unknowns, t) });
   if (impact === 0) return t('cause.effect.none');
   if (isDecisive) return t('cause.effect.decisive', { impact });
   return t(
@@ -53,7 +65,7 @@ function listDetails(cause: AmountCause, t: TFunction): string[] {
 }
 
 /** Gives the evidence for a cause: a sentence, and the figure against its limit. */
-export function explainCause(cause: Finding, t: TFunction): Explanation {
+export function explainCause(cause: Finding, unknowns: AmountRef[], t: TFunction): Explanation {
   switch (cause.category) {
     case 'obligation':
       return {
@@ -76,8 +88,8 @@ export function explainCause(cause: Finding, t: TFunction): Explanation {
       return { sentence: t('cause.documentsDetail'), figures: [] };
     default:
       return {
-        sentence: [...listDetails(cause, t), describeEffect(cause, t)].join(' '),
-        figures: listComparisonFigures(cause, t),
+        sentence: [...listDetails(cause, t), describeEffect(cause, unknowns, t)].join(' '),
+        figures: listComparisonFigures(cause, unknowns.length > 0, t),
       };
   }
 }

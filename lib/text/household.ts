@@ -6,9 +6,13 @@ import { SCALAR_AMOUNT_FIELDS, type HouseholdAnswers, type Vehicle } from '@/eng
 import { describeAmount, listNonZeroFigures, type Figure } from '@/lib/text/common';
 
 /** Rows after the first carry their number: "Wages 2". */
-export function describeAmountRef(ref: AmountRef, t: TFunction): string {
+function describeAmountRef(ref: AmountRef, t: TFunction): string {
   const name = t(`field.${ref.field}.name`);
   return 'index' in ref && ref.index > 0 ? `${name} ${ref.index + 1}` : name;
+}
+
+export function describeAmountRefs(refs: AmountRef[], t: TFunction): string {
+  return refs.map((ref) => describeAmountRef(ref, t)).join(', ');
 }
 
 export function describeHousehold({ household, place }: ProfileContent, t: TFunction): string {

@@ -90,7 +90,9 @@ describe('format version 1', () => {
       'financial',
       'obligation',
     ]);
-    const explanations = review.causes.map((cause) => explainCause(cause, TRANSLATORS.ko));
+    const explanations = review.causes.map((cause) =>
+      explainCause(cause, review.assessment.unknowns, TRANSLATORS.ko),
+    );
     expect(JSON.stringify([explanations, buildAppealText(rejectionCase, review)])).not.toMatch(BROKEN_TEXT);
   });
 

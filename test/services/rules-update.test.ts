@@ -111,3 +111,19 @@ test('an address that is not https is refused', () => {
     'https',
   );
 });
+
+test('the default timeout is 10 seconds', async () => {
+  jest.useFakeTimers();
+  const handleError = jest.fn();
+  const fetchForever = () => new Promise(() => {});
+  createRulesPackFetcher({
+    url: 'https://127.0.0.1/rules.json',
+    fetch: fetchForever,
+    getCurrentTime,
+  })().catch(handleError);
+  await jest.advanceTimersByTimeAsync(9_999);
+  expect(handleError).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(handleError).toHaveBeenCalledWith(expect.objectContaining({ reason: 'timeout' }));
+  jest.useRealTimers();
+});

@@ -28,3 +28,8 @@ test('a date is echoed with its weekday and distance', () => {
     '2026년 10월 19일 (월), 80일 전',
   );
 });
+
+test.each([ko, en])('each outcome of the update check has its own message (%#)', (locale) => {
+  const messages = Object.values(locale.update.outcome);
+  expect(new Set(messages).size).toBe(messages.length);
+});

@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, renderApp, typeText } from '@/test/screens/render-app';
+import { buildProfile } from '@/test/support/builders';
+
+async function enterNoticeDate(dateParts) {
+  for (const [part, text] of Object.entries(dateParts)) {
+    await typeText(`When did you receive the notice?: ${part}`, text);
+  }
+}
+
+async function analyseRefusal(profile, category = null) {
+  await renderApp('/rejections/new', { profiles: [profile] });
+  await enterNoticeDate({ Year: '2026', Month: '10', Day: '19' });
+  await pressControl('button', 'Next');
+  await pressControl('button', 'Next');
+  if (category) await pressControl('radio', category);
+  await pressControl('button', 'Analyse');
+}
+
+test('the Yesterday shortcut fills and echoes the date', async () => {
+  await renderApp('/rejections/new');
+  await pressControl('button', 'Yesterday');
+  expect(screen.getByText('Wed 6 Jan 2027, 1 day ago')).toBeOnTheScreen();
+});
+
+test('without a household, a passed appeal period still leaves a way forward', async () => {
+  await renderApp('/rejections/new');
+  await enterNoticeDate({ Year: '2026', Month: '10', Day: '8' });
+  expect(screen.getByText('90 days have passed')).toBeOnTheScreen();
+  expect(screen.getByText(/ask today. You can always apply again/)).toBeOnTheScreen();
+});
+
+test('with no cause found, it still gives the deadline and says to ask for the calculation', async () => {
+  await analyseRefusal(buildProfile());
+  expect(await screen.findByText('No cause was found in your figures')).toBeOnTheScreen();
+  expect(screen.getByText(/Ask the center for its calculation/)).toBeOnTheScreen();
+  expect(screen.getByText('10 days left to appeal')).toBeOnTheScreen();
+});
+
+test('unknown savings are not said to change nothing', async () => {
+  await analyseRefusal(buildProfile({ financial: null }), 'Financial assets');
+  expect(await screen.findByText(/can't be told until you know: Financial assets/)).toBeOnTheScreen();
+  expect(screen.queryByText(/changes nothing/)).toBeNull();
+});
