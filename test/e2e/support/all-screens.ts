@@ -10,6 +10,12 @@ import {
   openNewProfile,
   saveResult,
 } from '@/test/e2e/support/flows';
+import {
+  visitCaseload,
+  visitIneligibleHousehold,
+  visitRefusedInputs,
+  visitStorageFailure,
+} from '@/test/e2e/support/rare-states';
 
 const FAMILY = {
   label: '성남 언덕길 파란 대문 집 세 식구',
@@ -160,6 +166,10 @@ export async function visitAllScreens(app, inspectScreen) {
     visitResultScreens,
     visitRejectionScreens,
     visitListScreens,
+    visitIneligibleHousehold,
+    visitRefusedInputs,
+    visitCaseload,
+    visitStorageFailure,
   ]) {
     await visit(app, async (name) => {
       await expect(app.page.getByRole('progressbar')).toHaveCount(0);

@@ -42,10 +42,10 @@ export async function readDatabaseFile(page) {
   return (await findDatabaseFile(page)).bytes.subarray(POOL.headerSize);
 }
 
-/** Replaces the database of a fresh install with `bytes`. */
+/** Replaces the app's database with `bytes`. */
 export async function installDatabaseFile(app, bytes) {
   await app.launch();
-  await app.getButton('households.create').waitFor();
+  await app.getButton('households.create').or(app.getButton('households.add')).waitFor();
   const { name } = await findDatabaseFile(app.page);
   await expect(() =>
     app.page.evaluate(
