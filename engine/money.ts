@@ -24,6 +24,11 @@ export function applyRate(amount: ExactWon, rate: number): ExactWon {
   return amount === 0n ? 0n : (amount * BigInt(toScaledRate(rate))) / RATE_DIVISOR;
 }
 
+/** Equals `applyRate(toExact(won), rate)`, without the division. */
+export function multiplyWon(won: number, rate: number): ExactWon {
+  return won === 0 ? 0n : BigInt(won) * BigInt(toScaledRate(rate) * RATE_SCALE * MONTHS_PER_YEAR);
+}
+
 /** Divides `amount` by `monthCount`, which must be a divisor of 12. */
 export function divideByMonths(amount: ExactWon, monthCount: number): ExactWon {
   return amount / BigInt(monthCount);
@@ -53,6 +58,7 @@ function getFraction(amount: ExactWon): ExactWon {
 }
 
 export function roundDown(amount: ExactWon): number {
+  if (amount === 0n) return 0;
   // BigInt division truncates toward zero.
   return Number((amount < 0n ? amount - getFraction(amount) : amount) / UNITS_PER_WON);
 }
@@ -60,6 +66,11 @@ export function roundDown(amount: ExactWon): number {
 /** Returns `won × rate`, rounded half up. Exact while the product is under 9 billion won. */
 export function calculateShare(won: number, rate: number): number {
   return Math.floor((won * toScaledRate(rate) + RATE_SCALE / 2) / RATE_SCALE);
+}
+
+/** True when `part` is at most `whole × rate`. Exact while that product is under 9 billion won. */
+export function isWithinShare(part: number, whole: number, rate: number): boolean {
+  return part * RATE_SCALE <= whole * toScaledRate(rate);
 }
 
 /** Rounds a non-negative `amount` up to a multiple of `stepWon`. */

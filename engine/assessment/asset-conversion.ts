@@ -1,7 +1,15 @@
 import type { ExactComponent, PropertyClassOperands } from '@/engine/assessment/types';
 import type { VehicleTotals } from '@/engine/assessment/vehicle-allocation';
 import type { Household } from '@/engine/household/types';
-import { applyRate, minExact, roundDown, subtractClamped, toExact, type ExactWon } from '@/engine/money';
+import {
+  applyRate,
+  multiplyWon,
+  minExact,
+  roundDown,
+  subtractClamped,
+  toExact,
+  type ExactWon,
+} from '@/engine/money';
 import { getRegionClass, getRow } from '@/engine/rules/lookup';
 import type { RuleId } from '@/engine/rules/rule-ids';
 import type { RulesPack } from '@/engine/rules/schema';
@@ -37,7 +45,7 @@ export function convertAssets(
   const basicDeduction = getRow(pack.regionDeduction, 'regionClass', regionClass).krw;
   const { homeKrw, noWork } = getRow(pack.propertyRules.regionLimits, 'regionClass', regionClass);
 
-  const housing = toExact(household.home) + applyRate(toExact(deposit), depositFactor);
+  const housing = toExact(household.home) + multiplyWon(deposit, depositFactor);
   const home = homeKrw === null ? housing : minExact(housing, toExact(homeKrw));
   const general = toExact(household.other) + housing - home;
   const reducedVehicles = toExact(vehicles.reducedRateValue);

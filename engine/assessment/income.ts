@@ -1,7 +1,7 @@
 import type { EarnerOperands, ExactComponent, OperandsByLabel } from '@/engine/assessment/types';
 import type { Earner, EarnerGroup, Household } from '@/engine/household/types';
 import {
-  applyRate,
+  multiplyWon,
   divideByMonths,
   minExact,
   roundDown,
@@ -46,12 +46,13 @@ function countEarnings(earner: Earner, generalRate: number, pack: RulesPack): Co
     ...earnerGroups.filter(({ group }) => earner.groups.includes(group)),
     { group: 'general', fixedKrw: 0, rate: generalRate },
   ];
-  return deductions
-    .map((deduction) => {
-      const remainder = toExact(Math.max(0, deductible - deduction.fixedKrw));
-      return { deduction, amount: remainder - applyRate(remainder, deduction.rate) + toExact(undeducted) };
-    })
+  const { deduction, amount } = deductions
+    .map((candidate) => ({
+      deduction: candidate,
+      amount: multiplyWon(Math.max(0, deductible - candidate.fixedKrw), 1 - candidate.rate),
+    }))
     .reduce((lowest, candidate) => (candidate.amount < lowest.amount ? candidate : lowest));
+  return { deduction, amount: amount + toExact(undeducted) };
 }
 
 function assessEarnedIncome({ earners }: Household, pack: RulesPack): ExactComponent {
@@ -119,7 +120,7 @@ export function assessIncome(household: Household, pack: RulesPack): AssessedInc
   const { pensionContributionRate: pensionRate, medicalEarnedDeductionRate } = pack.incomeRules;
   const earned = assessEarnedIncome(household, pack);
   const other = assessOtherIncome(household, pack);
-  const pension = applyRate(toExact(pensionContribution), pensionRate);
+  const pension = multiplyWon(pensionContribution, pensionRate);
   const tuition = minExact(getMonthlyTuition(household, pack), toExact(sumWorkIncome(household)));
   const expenses = toExact(medicalCosts) + pension + tuition;
 

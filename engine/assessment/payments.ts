@@ -1,7 +1,7 @@
 import type { HousingSupport } from '@/engine/assessment/types';
 import type { Household } from '@/engine/household/types';
 import {
-  applyRate,
+  multiplyWon,
   divideByMonths,
   minExact,
   MONTHS_PER_YEAR,
@@ -47,14 +47,11 @@ export function calculateHousingSupport(
 ): HousingSupport {
   const { householdSize } = household;
   const { depositAnnualRate, ownShareRate } = pack.paymentRules;
-  const depositAsRent = divideByMonths(
-    applyRate(toExact(household.deposit), depositAnnualRate),
-    MONTHS_PER_YEAR,
-  );
+  const depositAsRent = divideByMonths(multiplyWon(household.deposit, depositAnnualRate), MONTHS_PER_YEAR);
   const actualRent = toExact(household.monthlyRent) + depositAsRent;
   const rentCap = getRentCap(pack, householdSize, household.area);
   const excessIncome = Math.max(0, income - getThreshold(pack, householdSize, 'livelihood'));
-  const ownShare = applyRate(toExact(excessIncome), ownShareRate);
+  const ownShare = multiplyWon(excessIncome, ownShareRate);
   const isEligible = income <= getThreshold(pack, householdSize, 'housing');
   return {
     payment: isEligible ? calculateRentPayment(actualRent, rentCap, ownShare, pack) : 0,

@@ -7,7 +7,7 @@ import {
 } from '@/engine/assessment/vehicle-allocation';
 import { selectReliefOptions, type ReliefTest } from '@/engine/assessment/vehicle-relief';
 import type { Household, Vehicle } from '@/engine/household/types';
-import { applyRate, toExact, type ExactWon } from '@/engine/money';
+import { multiplyWon, type ExactWon } from '@/engine/money';
 import type { RulesPack } from '@/engine/rules/schema';
 
 export interface AssessedProperty {
@@ -34,8 +34,8 @@ function evaluateCandidate(
   const total =
     conversion.assets.amount +
     conversion.vehicleOffset.amount +
-    applyRate(toExact(candidate.reducedRateValue), pack.vehicleRules.relaxedRate) +
-    applyRate(toExact(candidate.fullRateValue), pack.vehicleRules.generalRate);
+    multiplyWon(candidate.reducedRateValue, pack.vehicleRules.relaxedRate) +
+    multiplyWon(candidate.fullRateValue, pack.vehicleRules.generalRate);
   return { candidate, conversion, total };
 }
 
@@ -53,7 +53,7 @@ function createVehicleComponent(
   const failedTest = relief === null && !isOverVehicleLimit ? tests.at(-1) : undefined;
   return {
     label: 'vehicle',
-    amount: applyRate(toExact(vehicle.valueKrw), rate),
+    amount: multiplyWon(vehicle.valueKrw, rate),
     ruleIds: failedTest ? [ruleId, failedTest.ruleId] : [ruleId],
     operands: {
       index,

@@ -1,4 +1,5 @@
 import { assessIncome, getMonthlyTuition, sumWorkIncome } from '@/engine/assessment/income';
+import { findLastPassingAmount } from '@/engine/assessment/limit-search';
 import { assessProperty } from '@/engine/assessment/property';
 import { sumIncomes } from '@/engine/assessment/reading';
 import { selectIncome, type Incomes } from '@/engine/assessment/thresholds';
@@ -12,7 +13,7 @@ import {
   type AmountRef,
 } from '@/engine/household/amounts';
 import type { Household } from '@/engine/household/types';
-import { MAX_AMOUNT, roundDown } from '@/engine/money';
+import { MAX_AMOUNT, roundDown, toExact, type ExactWon } from '@/engine/money';
 import { getThreshold } from '@/engine/rules/lookup';
 import type { RulesPack } from '@/engine/rules/schema';
 
@@ -53,7 +54,7 @@ function createIncomeFunction(
   household: Household,
   ref: AmountRef,
   context: RuleContext,
-): (amount: number) => Incomes {
+): (amount: number) => Incomes<ExactWon> {
   const plan = planVehicleRelief(household, context);
   if (!isPropertyAmount(ref)) {
     const property = assessProperty(household, context, plan);
@@ -66,19 +67,6 @@ function createIncomeFunction(
     sumIncomes(income, assessProperty(replaceAmount(household, ref, amount), context, fixedPlan));
 }
 
-/** Bisects between an amount that passes and one that fails, and returns the last that passes. */
-function findLastPassingAmount(
-  passingAmount: number,
-  failingAmount: number,
-  isEligibleAt: (amount: number) => boolean,
-): number {
-  if (Math.abs(failingAmount - passingAmount) <= 1) return passingAmount;
-  const midpoint = Math.floor((passingAmount + failingAmount) / 2);
-  return isEligibleAt(midpoint)
-    ? findLastPassingAmount(midpoint, failingAmount, isEligibleAt)
-    : findLastPassingAmount(passingAmount, midpoint, isEligibleAt);
-}
-
 /** Finds, for each benefit, the values of the amount at `ref` that pass its income test. */
 export function findBenefitLimits(
   household: Household,
@@ -88,20 +76,21 @@ export function findBenefitLimits(
   const calculateIncomes = createIncomeFunction(household, ref, context);
   const bestAmount = getBestCaseAmount(household, ref, context.pack);
   const worstAmount = getWorstCaseAmount(ref);
-  // The four searches start with the same midpoints.
-  const incomesByAmount = new Map<number, Incomes>();
+  // The four searches start with the same amounts.
+  const incomesByAmount = new Map<number, Incomes<ExactWon>>();
 
   return BENEFIT_TYPES.map((type): BenefitLimit => {
-    const threshold = getThreshold(context.pack, household.householdSize, type);
-    const isEligibleAt = (amount: number): boolean => {
+    // Income is rounded down, so anything below the next won is within the threshold.
+    const firstFailingIncome = toExact(getThreshold(context.pack, household.householdSize, type) + 1);
+    const getExcess = (amount: number): number => {
       const incomes = incomesByAmount.get(amount) ?? calculateIncomes(amount);
       incomesByAmount.set(amount, incomes);
-      return selectIncome(incomes, type) <= threshold;
+      return Number(selectIncome(incomes, type) - firstFailingIncome);
     };
-    if (!isEligibleAt(bestAmount)) return { type, range: { kind: 'never' } };
-    if (isEligibleAt(worstAmount)) return { type, range: { kind: 'always' } };
+    if (getExcess(bestAmount) >= 0) return { type, range: { kind: 'never' } };
+    if (getExcess(worstAmount) < 0) return { type, range: { kind: 'always' } };
 
-    const amount = findLastPassingAmount(bestAmount, worstAmount, isEligibleAt);
+    const amount = findLastPassingAmount(bestAmount, worstAmount, getExcess);
     return { type, range: { kind: isDeduction(ref) ? 'atLeast' : 'atMost', amount } };
   });
 }

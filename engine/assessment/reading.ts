@@ -6,7 +6,7 @@ import type { BenefitStatus, Component, Reading, RuleContext } from '@/engine/as
 import type { BenefitType } from '@/engine/benefits';
 import { getYear, type IsoDate } from '@/engine/calendar';
 import type { Household, HouseholdAnswers } from '@/engine/household/types';
-import { roundDown, roundPreservingSum } from '@/engine/money';
+import { roundDown, roundPreservingSum, type ExactWon } from '@/engine/money';
 import { getRow, listCarTests } from '@/engine/rules/lookup';
 import type { RulesPack } from '@/engine/rules/schema';
 
@@ -20,32 +20,37 @@ export function listRuleContexts(
   return carTests.map((carTest) => ({ pack, carTest, year: getYear(date) }));
 }
 
-/** The only rounding of a total: down, to the won. */
-export function sumIncomes(income: AssessedIncome, property: AssessedProperty): Incomes {
+export function sumIncomes(income: AssessedIncome, property: AssessedProperty): Incomes<ExactWon> {
   return {
-    recognizedIncome: roundDown(income.total + property.total),
-    medicalIncome: roundDown(income.medicalTotal + property.total),
+    recognizedIncome: income.total + property.total,
+    medicalIncome: income.medicalTotal + property.total,
   };
 }
 
-/** A caller that varies only income can pass `property` to avoid recomputing it. */
+/** A caller that already has `property` or `income` can pass them to avoid recomputing them. */
 export function calculateReading(
   household: Household,
   context: RuleContext,
   property: AssessedProperty = assessProperty(household, context),
+  income: AssessedIncome = assessIncome(household, context.pack),
 ): Reading {
   const { pack } = context;
-  const income = assessIncome(household, pack);
   const exactComponents = [...income.components, ...property.components];
   const amounts = roundPreservingSum(exactComponents.map(({ amount }) => amount));
-  const incomes = sumIncomes(income, property);
-  const { recognizedIncome, medicalIncome } = incomes;
+  // The only rounding of a total: down, to the won.
+  const exactIncomes = sumIncomes(income, property);
+  const recognizedIncome = roundDown(exactIncomes.recognizedIncome);
+  const medicalIncome = roundDown(exactIncomes.medicalIncome);
   return {
     carTestRuleId: context.carTest.ruleId,
     recognizedIncome,
     medicalIncome,
     components: exactComponents.map((component, index) => ({ ...component, amount: amounts[index] })),
-    benefitStatuses: compareWithThresholds(incomes, household.householdSize, pack),
+    benefitStatuses: compareWithThresholds(
+      { recognizedIncome, medicalIncome },
+      household.householdSize,
+      pack,
+    ),
     livelihoodPayment: calculateLivelihoodPayment(recognizedIncome, household.householdSize, pack),
     housing: calculateHousingSupport(recognizedIncome, household, pack),
   };

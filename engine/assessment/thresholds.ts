@@ -1,21 +1,21 @@
 import type { BenefitStatus, ThresholdStatus } from '@/engine/assessment/types';
 import { BENEFIT_TYPES, type BenefitType } from '@/engine/benefits';
-import { applyRate, toExact } from '@/engine/money';
+import { isWithinShare } from '@/engine/money';
 import { getThreshold } from '@/engine/rules/lookup';
 import type { RulesPack } from '@/engine/rules/schema';
 
-export interface Incomes {
-  recognizedIncome: number;
-  medicalIncome: number;
+export interface Incomes<Amount = number> {
+  recognizedIncome: Amount;
+  medicalIncome: Amount;
 }
 
-export function selectIncome(incomes: Incomes, type: BenefitType): number {
+export function selectIncome<Amount>(incomes: Incomes<Amount>, type: BenefitType): Amount {
   return type === 'medical' ? incomes.medicalIncome : incomes.recognizedIncome;
 }
 
 function getThresholdStatus(income: number, threshold: number, pack: RulesPack): ThresholdStatus {
   if (income <= threshold) return 'eligible';
-  return toExact(income - threshold) <= applyRate(toExact(threshold), pack.closeMarginRate) ? 'close' : 'not';
+  return isWithinShare(income - threshold, threshold, pack.closeMarginRate) ? 'close' : 'not';
 }
 
 export function compareWithThresholds(
