@@ -3,6 +3,11 @@ import { createContext, use } from 'react';
 export type ToastTone = 'success' | 'warning' | 'danger';
 export type ShowToast = (message: string, tone?: ToastTone) => void;
 
+export interface Toast {
+  message: string;
+  tone: ToastTone;
+}
+
 export const ShowToastContext = createContext<ShowToast | null>(null);
 
 /** A new toast replaces the visible one. */

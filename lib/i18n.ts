@@ -39,9 +39,10 @@ void i18n.init({
 
 for (const [name, format] of Object.entries(FORMATTERS)) i18n.services.formatter?.add(name, format);
 
+// One instance for each language, because `getFixedT` copies all options on every call.
 export const TRANSLATORS: Record<Language, TFunction> = {
-  ko: i18n.getFixedT('ko'),
-  en: i18n.getFixedT('en'),
+  ko: i18n.t,
+  en: i18n.cloneInstance({ lng: 'en' }).t,
 };
 
 /** Chooses between the Korean and the English form of text that comes from a rules pack. */

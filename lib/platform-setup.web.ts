@@ -1,6 +1,6 @@
 import { enableScreens } from 'react-native-screens';
 
-import { i18n } from '@/lib/i18n';
+import type { Language } from '@/lib/i18n';
 
 const SPACE_ACTIVATED_ROLES = '[role="checkbox"], [role="radio"]';
 
@@ -22,7 +22,8 @@ export function setUpPlatform(): void {
   enableScreens();
   document.body.style.wordBreak = 'keep-all';
   document.addEventListener('keydown', handleKeyDown);
-  i18n.on('languageChanged', (language) => {
-    document.documentElement.lang = language;
-  });
+}
+
+export function setDocumentLanguage(language: Language): void {
+  document.documentElement.lang = language;
 }

@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// The default, a timer, would show an optimistic update one frame after its tap.
+notifyManager.setScheduler(queueMicrotask);
 
 /** All data is local: nothing pauses offline, and a query is stale only after a write invalidates it. */
 export function createQueryClient(): QueryClient {

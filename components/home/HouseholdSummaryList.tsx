@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { memo, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { QueryFallback } from '@/components/common/QueryContent';
 import { Row } from '@/components/common/Row';
 import { TextButton } from '@/components/common/TextButton';
@@ -14,6 +15,8 @@ import { HOME_HOUSEHOLD_COUNT } from '@/constants/config';
 import { useTranslate } from '@/hooks/use-translate';
 import { openOverview, openProfileEditor } from '@/lib/navigation';
 import { useHouseholdCount, useHouseholdList } from '@/services/households/queries';
+
+const ON_SCREEN_CARD_COUNT = 2;
 
 /** The most urgent households, or the prompt to create the first one. */
 export const HouseholdSummaryList = memo(function HouseholdSummaryList(): ReactNode {
@@ -41,18 +44,22 @@ export const HouseholdSummaryList = memo(function HouseholdSummaryList(): ReactN
         />
       </Row>
       {isSearchable && <HouseholdSearch value={searchText} onChange={setSearchText} />}
-      {records.map((record) => (
-        <HouseholdCard key={record.id} record={record} onActivate={openOverview} />
+      {records.map((record, index) => (
+        <DeferredContent key={record.id} isOnScreen={index < ON_SCREEN_CARD_COUNT}>
+          <HouseholdCard record={record} onActivate={openOverview} />
+        </DeferredContent>
       ))}
       {records.length === 0 && searchText !== '' && <NoSearchResults onClear={() => setSearchText('')} />}
-      {isSearchable && (
-        <Button
-          variant="secondary"
-          label={t('households.showAll', { total: count })}
-          onPress={() => router.navigate('/households')}
-        />
-      )}
-      <RecalculateAllNotice />
+      <DeferredContent>
+        {isSearchable && (
+          <Button
+            variant="secondary"
+            label={t('households.showAll', { total: count })}
+            onPress={() => router.navigate('/households')}
+          />
+        )}
+        <RecalculateAllNotice />
+      </DeferredContent>
     </>
   );
 });

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 
 import type { Dependencies } from '@/api/dependencies';
 import { AppProviders } from '@/components/root/AppProviders';
-import { RoutePreloader } from '@/components/root/RoutePreloader';
+import { ModulePreloader } from '@/components/root/ModulePreloader';
+import { loadToastModule } from '@/components/root/ToastHost';
 import { setUpPlatform } from '@/lib/platform-setup';
 
 const ROUTES = require.context('../../app');
+const MODULE_LOADERS = [...ROUTES.keys().map((path) => () => ROUTES(path)), loadToastModule];
 
 setUpPlatform();
 
@@ -15,7 +17,8 @@ export function MirisemApp({ dependencies }: { dependencies: Dependencies }): Re
   return (
     <AppProviders dependencies={dependencies}>
       <ExpoRoot context={ROUTES} />
-      <RoutePreloader routes={ROUTES} />
+
+      <ModulePreloader loaders={MODULE_LOADERS} />
     </AppProviders>
   );
 }

@@ -1,70 +1,28 @@
-import { OverlayProvider } from '@gluestack-ui/overlay';
-import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
-import { useCallback, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { startTransition, useCallback, useState, type ReactNode } from 'react';
 
-import { Icon } from '@/components/common/Icon';
-import { TONE_ICONS } from '@/components/common/Notice';
-import { Typography } from '@/components/common/Typography';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useBottomPadding } from '@/hooks/use-bottom-padding';
-import { ShowToastContext, type ShowToast, type ToastTone } from '@/hooks/use-show-toast';
+import { ShowToastContext, type ShowToast, type Toast } from '@/hooks/use-show-toast';
 
-const TOAST_DURATION_MS = 5_000;
-
-/** Lets taps pass through to the screen under the toast. */
-function ToastContainer({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.container}>{children}</View>;
+/** An inline require, because the toast libraries are large and the first screen does not need them. */
+export function loadToastModule(): typeof import('@/components/root/ToastOverlay') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('@/components/root/ToastOverlay');
 }
 
-function ToastMessage({ message, tone }: { message: string; tone: ToastTone }): ReactNode {
-  const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * spacing.lg;
-  const marginBottom = useBottomPadding() + sizes.tabBar + spacing.xl;
-  useAnnouncement(message);
-  return (
-    <View role="alert" style={[styles.toast, { width, marginBottom, backgroundColor: colors[tone] }]}>
-      <Icon name={TONE_ICONS[tone]} color="inverse" />
-      <Typography isBold color="inverse">
-        {message}
-      </Typography>
-    </View>
-  );
-}
-
-const useToast = createToastHook(ToastContainer, View);
-
-/** Provides a stable function, so that a toast does not render every component that can show one. */
-function ShowToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const { show, closeAll } = useToast();
-  const showToast = useCallback<ShowToast>(
-    (message, tone = 'success') => {
-      closeAll();
-      show({ duration: TOAST_DURATION_MS, render: () => <ToastMessage message={message} tone={tone} /> });
-    },
-    [closeAll, show],
-  );
-  return <ShowToastContext value={showToast}>{children}</ShowToastContext>;
+function LazyToastOverlay({ toast }: { toast: Toast }): ReactNode {
+  const { ToastOverlay } = loadToastModule();
+  return <ToastOverlay toast={toast} />;
 }
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const showToast = useCallback<ShowToast>(
+    (message, tone = 'success') => startTransition(() => setToast({ message, tone })),
+    [],
+  );
   return (
-    <OverlayProvider>
-      <ToastProvider>
-        <ShowToastProvider>{children}</ShowToastProvider>
-      </ToastProvider>
-    </OverlayProvider>
+    <ShowToastContext value={showToast}>
+      {children}
+      {toast && <LazyToastOverlay toast={toast} />}
+    </ShowToastContext>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { pointerEvents: 'none' },
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.input,
-  },
-});

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { HOME_HOUSEHOLD_COUNT, SPLASH_TIMEOUT_MS } from '@/constants/config';
 import { fonts } from '@/constants/theme';
+import { useDrafts } from '@/services/drafts/queries';
 import { useActiveHousehold, useHouseholdCount, useHouseholdList } from '@/services/households/queries';
 import { useDownloadedPacks } from '@/services/rules/queries';
 import { useSettings } from '@/services/settings/queries';
@@ -25,6 +26,7 @@ export function useStartup(): boolean {
     useDownloadedPacks(),
     useHouseholdCount(),
     useActiveHousehold(),
+    useDrafts(),
     useHouseholdList('', HOME_HOUSEHOLD_COUNT),
   ];
   const [hasStarted, setHasStarted] = useState(false);

@@ -6,13 +6,16 @@ import type { Language } from '@/lib/i18n';
 import { readSettings, SETTINGS_KEY } from '@/services/settings/api';
 import { DEFAULT_SETTINGS, type Settings } from '@/services/settings/types';
 
-export function useSettings(): UseQueryResult<Settings> {
+export function useSettings<Selection = Settings>(
+  select?: (settings: Settings) => Selection,
+): UseQueryResult<Selection> {
   const { keyValueStore } = useDependencies();
-  return useQuery({ queryKey: [SETTINGS_KEY], queryFn: () => readSettings(keyValueStore) });
+  return useQuery({ queryKey: [SETTINGS_KEY], queryFn: () => readSettings(keyValueStore), select });
 }
 
+/** Renders again only when this setting changes. */
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
-  return (useSettings().data ?? DEFAULT_SETTINGS)[key];
+  return useSettings((settings) => settings[key]).data ?? DEFAULT_SETTINGS[key];
 }
 
 /** The chosen language. Without a choice, a Korean device gets Korean and any other gets English. */

@@ -11,6 +11,10 @@ import { buildProfile, PACK_2027, TODAY } from '@/test/support/builders';
 import { mutatedPackArbitrary, replacePackValue } from '@/test/support/pack-mutations';
 
 describe('validation', () => {
+  test.each(BUNDLED_PACKS)('accepts the bundled pack $version unchanged', (pack) => {
+    expect(validateRulesPack(pack, pack.effectiveFrom)).toEqual({ ok: true, pack });
+  });
+
   test.each([
     ['medianIncome.6.size', 6, 'medianIncome'],
     ['medianIncome.1.monthlyKrw', 2_000_000, 'medianIncome'],
