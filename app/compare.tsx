@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ChoiceField } from '@/components/common/ChoiceField';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Disclaimer } from '@/components/common/Disclaimer';
 import { GlossaryLinks } from '@/components/common/GlossaryLinks';
 import { OutdatedRulesNotice } from '@/components/common/OutdatedRulesNotice';
@@ -40,8 +41,10 @@ export default function CompareScreen(): ReactNode {
           }
         </QueryContent>
       )}
-      <GlossaryLinks terms={['recognizedIncome', 'threshold', 'selfSupport']} />
-      <Disclaimer />
+      <DeferredContent>
+        <GlossaryLinks terms={['recognizedIncome', 'threshold', 'selfSupport']} />
+        <Disclaimer />
+      </DeferredContent>
     </StackScreen>
   );
 }

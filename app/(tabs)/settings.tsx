@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { PageTitle } from '@/components/common/PageTitle';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { Typography } from '@/components/common/Typography';
@@ -15,11 +16,13 @@ export default function SettingsScreen(): ReactNode {
     <ScreenBody>
       <PageTitle>{t('tabs.settings')}</PageTitle>
       <AppearanceCard />
-      <RulesUpdateCard />
-      <PrivacyCard />
-      <Typography variant="caption" isCentered>
-        {t('settings.about', { version: Constants.expoConfig?.version })}
-      </Typography>
+      <DeferredContent>
+        <RulesUpdateCard />
+        <PrivacyCard />
+        <Typography variant="caption" isCentered>
+          {t('settings.about', { version: Constants.expoConfig?.version })}
+        </Typography>
+      </DeferredContent>
     </ScreenBody>
   );
 }

@@ -1,31 +1,25 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { router } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 
+import { ChecklistActions } from '@/components/checklist/ChecklistActions';
 import { DocumentItem } from '@/components/checklist/DocumentItem';
 import { SituationFlags } from '@/components/checklist/SituationFlags';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { DeferredContent } from '@/components/common/DeferredContent';
 import { Disclaimer } from '@/components/common/Disclaimer';
-import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Typography } from '@/components/common/Typography';
 import { buildChecklist } from '@/engine/checklist';
 import { DOCUMENT_KINDS, type RequiredDocument } from '@/engine/rules/schema';
-import { useShowToast } from '@/hooks/use-show-toast';
 import { useTranslate } from '@/hooks/use-translate';
-import { useResetChecklist, useSaveChecklistItem } from '@/services/checklist/mutations';
+import { useSaveChecklistItem } from '@/services/checklist/mutations';
 import type { HouseholdRecord } from '@/services/households/types';
 import { useRules } from '@/services/rules/queries';
 
 export function DocumentChecklist({ record }: { record: HouseholdRecord }): ReactNode {
   const t = useTranslate();
-  const showToast = useShowToast();
   const { flags, items, checkedCount } = buildChecklist(record, useRules().pack);
-  const { mutate: saveItem } = useSaveChecklistItem();
-  const { mutate: resetChecklist } = useResetChecklist();
+  const saveItem = useSaveChecklistItem();
   const profileId = record.id;
 
   const handleChange = useCallback(
@@ -61,17 +55,7 @@ export function DocumentChecklist({ record }: { record: HouseholdRecord }): Reac
           </DeferredContent>
         ))}
       <DeferredContent>
-        <Notice tone="brand" title={t('checklist.lookedUpTitle')} message={t('checklist.lookedUpMessage')} />
-        <Button label={t('checklist.prepareVisit')} onPress={() => router.navigate('/visit')} />
-        <ConfirmButton
-          icon="refresh"
-          label={t('checklist.reset')}
-          message={t('checklist.resetMessage')}
-          confirmLabel={t('action.reset')}
-          onConfirm={() =>
-            resetChecklist(profileId, { onSuccess: () => showToast(t('checklist.resetDone')) })
-          }
-        />
+        <ChecklistActions profileId={profileId} />
         <Disclaimer />
       </DeferredContent>
     </>

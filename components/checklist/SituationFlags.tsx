@@ -11,7 +11,7 @@ import { useRules } from '@/services/rules/queries';
 export function SituationFlags({ profileId, flags }: { profileId: string; flags: DocumentFlags }): ReactNode {
   const t = useTranslate();
   const { guidance } = useRules().pack;
-  const { mutate: saveFlag } = useSaveChecklistFlag();
+  const saveFlag = useSaveChecklistFlag();
   const options = useMemo(
     () => DOCUMENT_FLAGS.map((flag) => ({ value: flag, label: t(`flag.${flag}`, guidance) })),
     [guidance, t],

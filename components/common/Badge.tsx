@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -12,7 +12,7 @@ export interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({ label, tone, icon }: BadgeProps): ReactNode {
   const { accent, tint } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[tint] }]}>
@@ -22,7 +22,7 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
       </Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, sizes, spacing, type ColorName } from '@/constants/theme';
+import { useIsSlow } from '@/hooks/use-is-slow';
 import { useThrottledPress } from '@/hooks/use-throttled-press';
 
 type Variant = 'primary' | 'secondary' | 'neutral' | 'danger' | 'dangerOutline';
@@ -14,7 +15,7 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: Variant;
   icon?: IconName;
-  /** Shows a spinner and ignores taps. */
+  /** Ignores taps, and shows a spinner if it lasts. */
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -27,8 +28,16 @@ const LABEL_COLORS: Record<Variant, ColorName> = {
   dangerOutline: 'danger',
 };
 
-export function Button({ label, onPress, variant = 'primary', icon, isBusy, style }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  style,
+}: ButtonProps): ReactNode {
   const { isThrottled, handlePress } = useThrottledPress(onPress);
+  const showsSpinner = useIsSlow(isBusy);
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -36,8 +45,8 @@ export function Button({ label, onPress, variant = 'primary', icon, isBusy, styl
       onPress={isBusy ? undefined : handlePress}
       style={[styles.button, styles[variant], (isThrottled || isBusy) && styles.inert, style]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && <Icon name={icon} color={color} />}
+      {showsSpinner && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {icon && !showsSpinner && <Icon name={icon} color={color} />}
       <Typography isBold isCentered color={color}>
         {label}
       </Typography>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/common/Typography';
@@ -11,7 +11,7 @@ interface Props extends Figure {
 }
 
 /** A label at the left and its value at the right. The value moves to its own line when it must. */
-export function FigureLine({ label, value, isTotal }: Props): ReactNode {
+export const FigureLine = memo(function FigureLine({ label, value, isTotal }: Props): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.line}>
@@ -32,7 +32,7 @@ export function FigureLine({ label, value, isTotal }: Props): ReactNode {
       </Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },

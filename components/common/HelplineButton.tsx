@@ -1,5 +1,5 @@
 import { openURL } from 'expo-linking';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { useShowToast } from '@/hooks/use-show-toast';
@@ -7,7 +7,7 @@ import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
 /** Opens the dialler with the number filled in, which needs no permission. */
-export function HelplineButton(): ReactNode {
+export const HelplineButton = memo(function HelplineButton(): ReactNode {
   const t = useTranslate();
   const { helpline } = useRules().pack.guidance;
   const showToast = useShowToast();
@@ -24,4 +24,4 @@ export function HelplineButton(): ReactNode {
       onPress={handlePress}
     />
   );
-}
+});

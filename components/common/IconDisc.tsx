@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -12,13 +12,13 @@ interface Props {
 
 const ICON_SIZES = { small: 20, medium: 22, large: 40 };
 
-export function IconDisc({ icon, size, tone = 'brand' }: Props): ReactNode {
+export const IconDisc = memo(function IconDisc({ icon, size, tone = 'brand' }: Props): ReactNode {
   return (
     <View style={[styles.disc, styles[size], { backgroundColor: colors[tones[tone].tint] }]}>
       <Icon name={icon} color={tones[tone].accent} size={ICON_SIZES[size]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center' },

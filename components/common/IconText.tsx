@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -12,7 +12,7 @@ interface Props {
   icon?: IconName;
 }
 
-export function IconText({ text, tone = 'brand', icon }: Props): ReactNode {
+export const IconText = memo(function IconText({ text, tone = 'brand', icon }: Props): ReactNode {
   return (
     <View style={styles.line}>
       <View style={styles.icon}>
@@ -21,7 +21,7 @@ export function IconText({ text, tone = 'brand', icon }: Props): ReactNode {
       <Typography>{text}</Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.sm },

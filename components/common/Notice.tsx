@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -25,7 +25,14 @@ export const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'help-circle',
 };
 
-export function Notice({ tone, title, message, isAlert, accessory, children }: Props): ReactNode {
+export const Notice = memo(function Notice({
+  tone,
+  title,
+  message,
+  isAlert,
+  accessory,
+  children,
+}: Props): ReactNode {
   const { accent, text, tint, line } = tones[tone];
   useAnnouncement(isAlert ? title : null);
   return (
@@ -44,7 +51,7 @@ export function Notice({ tone, title, message, isAlert, accessory, children }: P
       {children}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   notice: { gap: spacing.sm, padding: spacing.lg, borderWidth: 1, borderRadius: radii.card },

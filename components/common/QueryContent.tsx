@@ -5,6 +5,7 @@ import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import { NewerDatabaseError } from '@/api/database/migrations';
 import { EmptyState } from '@/components/common/EmptyState';
 import { colors, spacing } from '@/constants/theme';
+import { useIsSlow } from '@/hooks/use-is-slow';
 import { useTranslate } from '@/hooks/use-translate';
 
 export interface QueryState<Data> {
@@ -35,8 +36,16 @@ function ReadFailure({ error }: { error: Error }): ReactNode {
 /** The loading or the retry state of a read that has no data. */
 export function QueryFallback({ error }: { error: Error | null }): ReactNode {
   const t = useTranslate();
+  const isSlow = useIsSlow(error === null);
   if (error) return <ReadFailure error={error} />;
-  return <ActivityIndicator aria-label={t('storage.loading')} color={colors.brand} style={styles.spinner} />;
+  return (
+    <ActivityIndicator
+      animating={isSlow}
+      aria-label={t('storage.loading')}
+      color={colors.brand}
+      style={styles.spinner}
+    />
+  );
 }
 
 export function QueryContent<Data>({ query: { data, error }, children }: Props<Data>): ReactNode {

@@ -1,4 +1,4 @@
-import { createContext, useRef, type ReactNode } from 'react';
+import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -13,12 +13,12 @@ export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
   const contentRef = useRef<View>(null);
   const paddingBottom = useBottomPadding() + spacing.lg;
 
-  function scrollToView(view: View): void {
+  const scrollToView = useCallback((view: View): void => {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_left, top) => {
       scrollRef.current?.scrollTo({ y: top - spacing.lg, animated: false });
     });
-  }
+  }, []);
 
   return (
     <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HeaderBar } from '@/components/common/HeaderBar';
@@ -15,7 +15,7 @@ interface Props {
   accessory?: ReactNode;
 }
 
-export function StackHeader({ title, accessory }: Props): ReactNode {
+export const StackHeader = memo(function StackHeader({ title, accessory }: Props): ReactNode {
   const t = useTranslate();
   const titleRef = useFocusOnMount();
   return (
@@ -27,7 +27,7 @@ export function StackHeader({ title, accessory }: Props): ReactNode {
       <View style={styles.accessory}>{accessory}</View>
     </HeaderBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { padding: spacing.xs },

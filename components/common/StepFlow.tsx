@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ButtonPair } from '@/components/common/ButtonPair';
+import { HardwareBackHandler } from '@/components/common/HardwareBackHandler';
 import { ScreenBody } from '@/components/common/ScreenBody';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useFocusOnMount } from '@/hooks/use-focus-on-mount';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useTranslate } from '@/hooks/use-translate';
 import { navigateBack } from '@/lib/navigation';
 
@@ -26,7 +26,7 @@ interface Props extends HeadingProps {
   children: ReactNode;
 }
 
-function StepHeading({ stepIndex, stepCount, title }: HeadingProps): ReactNode {
+const StepHeading = memo(function StepHeading({ stepIndex, stepCount, title }: HeadingProps): ReactNode {
   const t = useTranslate();
   const titleRef = useFocusOnMount();
   const position = t('steps.position', { number: stepIndex + 1, total: stepCount });
@@ -57,7 +57,7 @@ function StepHeading({ stepIndex, stepCount, title }: HeadingProps): ReactNode {
       </Typography>
     </View>
   );
-}
+});
 
 /** One step of a multi-step form, with its progress above and Back and Next below. */
 export function StepFlow({
@@ -72,9 +72,9 @@ export function StepFlow({
   const paddingBottom = useBottomPadding();
   const handleBack = heading.stepIndex === 0 ? navigateBack : onPrevious;
   const nextLabel = heading.stepIndex === heading.stepCount - 1 ? submitLabel : t('action.next');
-  useHardwareBack(handleBack);
   return (
     <>
+      <HardwareBackHandler onBack={handleBack} />
       <ScreenBody key={heading.stepIndex}>
         <StepHeading {...heading} />
         {children}

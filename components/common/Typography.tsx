@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { colors, fonts, fontSizes, LINE_HEIGHT_RATIO, textScales, type ColorName } from '@/constants/theme';
@@ -41,7 +41,7 @@ const SIZE_STYLES_BY_SCALE = Object.fromEntries(
 );
 
 /** All text goes through this component, which applies the font, the text size and Korean word wrap. */
-export function Typography({
+export const Typography = memo(function Typography({
   variant = 'body',
   color = variant === 'caption' ? 'secondary' : 'text',
   isBold = variant !== 'body' && variant !== 'caption',
@@ -65,7 +65,7 @@ export function Typography({
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

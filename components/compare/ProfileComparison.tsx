@@ -60,7 +60,9 @@ export function ProfileComparison({ record }: { record: HouseholdRecord }): Reac
           />
         </DeferredContent>
       ))}
-      {hasRefusal(verdicts) && <OtherSupportCard programmes={listOtherSupport(assessment, pack)} />}
+      <DeferredContent>
+        {hasRefusal(verdicts) && <OtherSupportCard programmes={listOtherSupport(assessment, pack)} />}
+      </DeferredContent>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ConfirmButton } from '@/components/common/ConfirmButton';
 import { useShowToast } from '@/hooks/use-show-toast';
@@ -6,7 +6,11 @@ import { useTranslate } from '@/hooks/use-translate';
 import { navigateHome } from '@/lib/navigation';
 import { useDeleteProfile } from '@/services/households/mutations';
 
-export function DeleteProfileButton({ profileId }: { profileId: string }): ReactNode {
+export const DeleteProfileButton = memo(function DeleteProfileButton({
+  profileId,
+}: {
+  profileId: string;
+}): ReactNode {
   const t = useTranslate();
   const showToast = useShowToast();
   const { mutate: deleteProfile } = useDeleteProfile(() => {
@@ -20,4 +24,4 @@ export function DeleteProfileButton({ profileId }: { profileId: string }): React
       onConfirm={() => deleteProfile(profileId)}
     />
   );
-}
+});

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Notice } from '@/components/common/Notice';
 import { StackHeader } from '@/components/common/StackHeader';
 import { StepFlow } from '@/components/common/StepFlow';
@@ -90,7 +91,9 @@ export const ProfileForm = memo(function ProfileForm({ title, initialState, onSa
         {hasDraftFailed && !isError && <Notice isAlert tone="warning" title={t('draft.writeFailed')} />}
         <StepFields form={form} name={name} />
         {profileId !== null && (stepIndex === 0 || isLastStep) && (
-          <DeleteProfileButton profileId={profileId} />
+          <DeferredContent>
+            <DeleteProfileButton profileId={profileId} />
+          </DeferredContent>
         )}
       </StepFlow>
     </>

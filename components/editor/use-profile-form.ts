@@ -66,7 +66,7 @@ export function useProfileForm(defaultValues: ProfileFormValues, initialStepInde
     },
     validateAllSteps() {
       const { content, issues } = parseProfileForm(form.getValues(), rules.pack, rules.today);
-      showIssues(issues);
+      if (!content) showIssues(issues);
       return content;
     },
   };

@@ -1,10 +1,14 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { useTranslate } from '@/hooks/use-translate';
 import { openProfileEditor } from '@/lib/navigation';
 
-export function EditProfileButton({ profileId }: { profileId: string }): ReactNode {
+export const EditProfileButton = memo(function EditProfileButton({
+  profileId,
+}: {
+  profileId: string;
+}): ReactNode {
   const t = useTranslate();
   return (
     <Button
@@ -14,4 +18,4 @@ export function EditProfileButton({ profileId }: { profileId: string }): ReactNo
       onPress={() => openProfileEditor(profileId, 'back')}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
@@ -10,7 +10,7 @@ import { useTranslate } from '@/hooks/use-translate';
 import { useActiveHousehold, useHouseholdCount } from '@/services/households/queries';
 
 /** Names the active household and opens the switcher. Hidden unless there are several households. */
-export function HouseholdPill(): ReactNode {
+export const HouseholdPill = memo(function HouseholdPill(): ReactNode {
   const t = useTranslate();
   const { data: record } = useActiveHousehold();
   const { data: householdCount = 0 } = useHouseholdCount();
@@ -29,7 +29,7 @@ export function HouseholdPill(): ReactNode {
       <Icon name="swap-horizontal" color="brand" size={18} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

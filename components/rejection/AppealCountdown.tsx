@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { HelplineButton } from '@/components/common/HelplineButton';
 import { Notice } from '@/components/common/Notice';
@@ -7,7 +7,11 @@ import { calculateAppealDeadline } from '@/engine/deadlines';
 import { useTranslate } from '@/hooks/use-translate';
 import { useRules } from '@/services/rules/queries';
 
-export function AppealCountdown({ noticeDate }: { noticeDate: IsoDate }): ReactNode {
+export const AppealCountdown = memo(function AppealCountdown({
+  noticeDate,
+}: {
+  noticeDate: IsoDate;
+}): ReactNode {
   const t = useTranslate();
   const { pack, today } = useRules();
   const { daysLeft, lastDay, advisedDay } = calculateAppealDeadline(noticeDate, pack, today);
@@ -33,4 +37,4 @@ export function AppealCountdown({ noticeDate }: { noticeDate: IsoDate }): ReactN
       message={`${t('appeal.lastDay', { lastDay })} ${advisedDay === lastDay ? t('appeal.holiday') : weekendAdvice}`}
     />
   );
-}
+});

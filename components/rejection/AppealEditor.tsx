@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ConfirmButton } from '@/components/common/ConfirmButton';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Disclaimer } from '@/components/common/Disclaimer';
 import { Field } from '@/components/common/Field';
 import { InputBox } from '@/components/common/InputBox';
@@ -65,17 +66,19 @@ function AppealTextEditor({
         )}
         <PrintButton page={buildAppealPage(text, rejectionCase)} />
       </Card>
-      <AppealCountdown noticeDate={rejectionCase.noticeDate} />
-      {editedText !== null && (
-        <ConfirmButton
-          icon="refresh"
-          label={t('appeal.regenerate')}
-          message={t('appeal.regenerateMessage')}
-          confirmLabel={t('action.reset')}
-          onConfirm={() => handleChange(null)}
-        />
-      )}
-      <Disclaimer />
+      <DeferredContent>
+        <AppealCountdown noticeDate={rejectionCase.noticeDate} />
+        {editedText !== null && (
+          <ConfirmButton
+            icon="refresh"
+            label={t('appeal.regenerate')}
+            message={t('appeal.regenerateMessage')}
+            confirmLabel={t('action.reset')}
+            onConfirm={() => handleChange(null)}
+          />
+        )}
+        <Disclaimer />
+      </DeferredContent>
     </>
   );
 }

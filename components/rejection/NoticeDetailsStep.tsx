@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
@@ -12,7 +12,7 @@ interface Props {
   onChange: (changes: Partial<NoticeFormValues>) => void;
 }
 
-export function NoticeDetailsStep({ values, onChange }: Props): ReactNode {
+export const NoticeDetailsStep = memo(function NoticeDetailsStep({ values, onChange }: Props): ReactNode {
   const t = useTranslate();
   const unknownOption = { value: 'unknown', label: t('amount.unknown') } as const;
   return (
@@ -43,4 +43,4 @@ export function NoticeDetailsStep({ values, onChange }: Props): ReactNode {
       </Card>
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { MenuRow } from '@/components/common/MenuRow';
@@ -29,7 +29,11 @@ function RejectionCaseRow({ id, noticeDate, closed, review }: RejectionCase): Re
   );
 }
 
-export function RejectionCaseList({ profileId }: { profileId: string }): ReactNode {
+export const RejectionCaseList = memo(function RejectionCaseList({
+  profileId,
+}: {
+  profileId: string;
+}): ReactNode {
   const t = useTranslate();
   const { data: cases, error } = useRejectionCases(profileId);
   if (error) return <QueryFallback error={error} />;
@@ -41,4 +45,4 @@ export function RejectionCaseList({ profileId }: { profileId: string }): ReactNo
       ))}
     </Card>
   );
-}
+});

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { QueryContent, type QueryState } from '@/components/common/QueryContent';
 import { StepFlow } from '@/components/common/StepFlow';
 import { CreateHouseholdPrompt } from '@/components/households/CreateHouseholdPrompt';
@@ -39,7 +40,10 @@ export function RejectionForm({ householdQuery, existingCase, onSaved }: Props):
   const step = STEPS[stepIndex];
   const record = householdQuery.data;
   const parsed = parseNoticeForm(values, packs, today);
-  const handleChange = (changes: Partial<NoticeFormValues>): void => setValues({ ...values, ...changes });
+  const handleChange = useCallback(
+    (changes: Partial<NoticeFormValues>) => setValues((current) => ({ ...current, ...changes })),
+    [],
+  );
 
   function handleNext(): void {
     const { notice } = parsed;
@@ -72,7 +76,11 @@ export function RejectionForm({ householdQuery, existingCase, onSaved }: Props):
           onChange={handleChange}
         />
       )}
-      {step === 'date' && record && !existingCase && <RejectionCaseList profileId={record.id} />}
+      {step === 'date' && record && !existingCase && (
+        <DeferredContent>
+          <RejectionCaseList profileId={record.id} />
+        </DeferredContent>
+      )}
       {step === 'profile' && (
         <QueryContent query={householdQuery}>
           {(household) =>

@@ -12,7 +12,7 @@ import { openProfileEditor } from '@/lib/navigation';
 import { useEvaluation } from '@/services/households/evaluation';
 import { hasCurrentResult } from '@/services/households/progress';
 import type { HouseholdRecord } from '@/services/households/types';
-import { useSaveResults } from '@/services/results/mutations';
+import { useSaveResult } from '@/services/results/mutations';
 import { useRules } from '@/services/rules/queries';
 
 const TOOL_NAMES: ToolName[] = ['overview', 'counterSheet', 'whatIf'];
@@ -21,11 +21,11 @@ function SaveResultButton({ record }: { record: HouseholdRecord }): ReactNode {
   const t = useTranslate();
   const { pack } = useRules();
   const showToast = useShowToast();
-  const { mutate: saveResults, isPending } = useSaveResults();
+  const { mutate: saveResult, isPending } = useSaveResult();
   if (hasCurrentResult(record, pack)) return <Notice tone="success" title={t('result.alreadySaved')} />;
 
   const handlePress = (): void =>
-    saveResults({ records: [record], pack }, { onSuccess: () => showToast(t('result.saved')) });
+    saveResult({ record, pack }, { onSuccess: () => showToast(t('result.saved')) });
   return <Button icon="bookmark-outline" label={t('result.save')} isBusy={isPending} onPress={handlePress} />;
 }
 

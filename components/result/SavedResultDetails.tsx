@@ -16,7 +16,7 @@ import { describeTimestamp } from '@/lib/text/common';
 import { useActivateHousehold } from '@/services/households/mutations';
 import { hasCurrentResult } from '@/services/households/progress';
 import type { HouseholdRecord } from '@/services/households/types';
-import { useDeleteResult, useSaveResults } from '@/services/results/mutations';
+import { useDeleteResult, useSaveResult } from '@/services/results/mutations';
 import type { SavedResult } from '@/services/results/types';
 import { useRules } from '@/services/rules/queries';
 
@@ -26,7 +26,7 @@ function RecalculateButton({ record }: { record: HouseholdRecord }): ReactNode {
   const { pack } = useRules();
   const showToast = useShowToast();
   const activateHousehold = useActivateHousehold();
-  const { mutate: saveResults, isPending } = useSaveResults();
+  const { mutate: saveResult, isPending } = useSaveResult();
 
   function openCurrentResult(): void {
     showToast(t('saved.recalculated', { count: 1 }));
@@ -36,7 +36,7 @@ function RecalculateButton({ record }: { record: HouseholdRecord }): ReactNode {
   function handlePress(): void {
     activateHousehold(record);
     if (hasCurrentResult(record, pack)) openCurrentResult();
-    else saveResults({ records: [record], pack }, { onSuccess: openCurrentResult });
+    else saveResult({ record, pack }, { onSuccess: openCurrentResult });
   }
 
   return <Button icon="refresh" label={t('saved.recalculate')} isBusy={isPending} onPress={handlePress} />;

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { Disclaimer } from '@/components/common/Disclaimer';
 import { Disclosure } from '@/components/common/Disclosure';
 import { Notice } from '@/components/common/Notice';
@@ -63,8 +64,10 @@ export function WhatIf({ record }: { record: HouseholdRecord }): ReactNode {
         </Card>
       )}
       <WhatIfResults key={earner} readings={readings} currentWage={currentWage} />
-      <OtherSupportCard />
-      <Disclaimer />
+      <DeferredContent>
+        <OtherSupportCard />
+        <Disclaimer />
+      </DeferredContent>
     </>
   );
 }

@@ -1,6 +1,6 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
-import type { ChecklistState } from '@/engine/checklist';
 import { setMembership } from '@/lib/arrays';
 import {
   resetChecklist,
@@ -9,42 +9,36 @@ import {
   type ChecklistFlagInput,
   type ChecklistItemInput,
 } from '@/services/checklist/api';
-import { HOUSEHOLD_KEY } from '@/services/households/queries';
-import type { HouseholdRecord } from '@/services/households/types';
+import { updateCachedHousehold } from '@/services/households/cache';
 import { useRecordMutation, type Mutation } from '@/services/records/mutations';
 
-/** An optimistic update. If the write fails, the refetch that follows it restores the stored state. */
-function updateCachedChecklist(
-  queryClient: QueryClient,
-  profileId: string,
-  getChanges: (checklist: ChecklistState) => Partial<ChecklistState>,
-): void {
-  void queryClient.cancelQueries({ queryKey: HOUSEHOLD_KEY });
-  queryClient.setQueriesData<HouseholdRecord | null>({ queryKey: HOUSEHOLD_KEY }, (record) =>
-    record?.id === profileId
-      ? { ...record, checklist: { ...record.checklist, ...getChanges(record.checklist) } }
-      : record,
+/** The tick is shown at once, and taken back if the write fails. */
+export function useSaveChecklistItem(): (item: ChecklistItemInput) => void {
+  const queryClient = useQueryClient();
+  const { mutate } = useRecordMutation(saveChecklistItem);
+  return useCallback(
+    (item) => {
+      updateCachedHousehold(queryClient, item.profileId, ({ checklist }) => ({
+        checklist: {
+          ...checklist,
+          checkedKeys: setMembership(checklist.checkedKeys, item.docKey, item.checked),
+        },
+      }));
+      mutate(item);
+    },
+    [mutate, queryClient],
   );
 }
 
-export function useSaveChecklistItem(): Mutation<ChecklistItemInput> {
+export function useSaveChecklistFlag(): (input: ChecklistFlagInput) => void {
   const queryClient = useQueryClient();
-  return useRecordMutation(saveChecklistItem, {
-    onMutate: ({ profileId, docKey, checked }) =>
-      updateCachedChecklist(queryClient, profileId, ({ checkedKeys }) => ({
-        checkedKeys: setMembership(checkedKeys, docKey, checked),
-      })),
-  });
-}
-
-export function useSaveChecklistFlag(): Mutation<ChecklistFlagInput> {
-  const queryClient = useQueryClient();
-  return useRecordMutation(saveChecklistFlag, {
-    onMutate: ({ profileId, flag, enabled }) =>
-      updateCachedChecklist(queryClient, profileId, ({ flagOverrides }) => ({
-        flagOverrides: { ...flagOverrides, [flag]: enabled },
-      })),
-  });
+  const { mutate } = useRecordMutation(saveChecklistFlag);
+  return (input) => {
+    updateCachedHousehold(queryClient, input.profileId, ({ checklist }) => ({
+      checklist: { ...checklist, flagOverrides: { ...checklist.flagOverrides, [input.flag]: input.enabled } },
+    }));
+    mutate(input);
+  };
 }
 
 export function useResetChecklist(): Mutation<string> {

@@ -9,5 +9,5 @@ export function useSaveDraft(): Autosave<ProfileDraft> {
 }
 
 export function useDeleteDraft(onSuccess: () => void): Mutation<string | null> {
-  return useRecordMutation(deleteDraft, { onSuccess });
+  return useRecordMutation(deleteDraft, onSuccess);
 }

@@ -1,22 +1,10 @@
-import { nanoid } from 'nanoid/non-secure';
-
-import { insertRows, upsertRow, type SqlConnection, type SqlValue } from '@/api/database/connection';
+import { insertRows, type SqlConnection, type SqlValue } from '@/api/database/connection';
 import type { HouseholdAnswers } from '@/engine/household/types';
 
-interface ChildTable {
-  table: string;
-  rows: Record<string, SqlValue>[];
-  previousRows: unknown[] | undefined;
-}
+type RowsByTable = Record<string, Record<string, SqlValue>[]>;
 
-/** Writes a profile's income, asset, earner, transfer and vehicle rows. Call it inside a transaction. */
-export async function writeEntryRows(
-  connection: SqlConnection,
-  profileId: string,
-  household: HouseholdAnswers,
-  previous: HouseholdAnswers | undefined,
-): Promise<void> {
-  await upsertRow(connection, 'IncomeEntry', {
+function buildEntryRows(profileId: string, household: HouseholdAnswers): RowsByTable {
+  const income = {
     profileId,
     privateTransfer: household.privateTransfer,
     privateTransferIsRegular: household.privateTransferIsRegular,
@@ -24,8 +12,8 @@ export async function writeEntryRows(
     medicalCosts: household.medicalCosts,
     pensionContribution: household.pensionContribution,
     tuition: household.tuition,
-  });
-  await upsertRow(connection, 'AssetEntry', {
+  };
+  const assets = {
     profileId,
     housing: household.home,
     deposit: household.deposit,
@@ -34,26 +22,52 @@ export async function writeEntryRows(
     longTermSavings: household.longTermSavings,
     other: household.other,
     debts: household.debts,
-  });
+  };
+  return {
+    IncomeEntry: [income],
+    AssetEntry: [assets],
+    Earner: household.earners.map(({ groups, earned, business }, position) => ({
+      profileId,
+      position,
+      earnerGroups: JSON.stringify(groups),
+      earned,
+      business,
+    })),
+    PublicTransfer: household.publicTransfers.map(({ kind, amount }, position) => ({
+      profileId,
+      position,
+      kind,
+      amount,
+    })),
+    Vehicle: household.vehicles.map((vehicle, position) => ({
+      id: `${profileId}:${position}`,
+      profileId,
+      position,
+      ...vehicle,
+    })),
+  };
+}
 
-  const earners = household.earners.map(({ groups, ...amounts }) => ({
-    earnerGroups: JSON.stringify(groups),
-    ...amounts,
-  }));
-  const transfers = household.publicTransfers.map(({ kind, amount }) => ({ kind, amount }));
-  const vehicles = household.vehicles.map((vehicle) => ({ id: nanoid(), ...vehicle }));
-  const childTables: ChildTable[] = [
-    { table: 'Earner', rows: earners, previousRows: previous?.earners },
-    { table: 'PublicTransfer', rows: transfers, previousRows: previous?.publicTransfers },
-    { table: 'Vehicle', rows: vehicles, previousRows: previous?.vehicles },
-  ];
-  for (const { table, rows, previousRows } of childTables) {
-    if (previousRows?.length)
+function areRowsEqual(left: RowsByTable[string], right: RowsByTable[string]): boolean {
+  return (
+    left.length === right.length &&
+    left.every((row, index) => Object.keys(row).every((column) => row[column] === right[index][column]))
+  );
+}
+
+/** Replaces the profile's rows in each table in which they changed. Call it inside a transaction. */
+export async function writeEntryRows(
+  connection: SqlConnection,
+  profileId: string,
+  household: HouseholdAnswers,
+  previous: HouseholdAnswers | undefined,
+): Promise<void> {
+  const previousRowsByTable = previous && buildEntryRows(profileId, previous);
+  for (const [table, rows] of Object.entries(buildEntryRows(profileId, household))) {
+    const previousRows = previousRowsByTable?.[table] ?? [];
+    if (areRowsEqual(rows, previousRows)) continue;
+    if (previousRows.length > 0)
       await connection.runAsync(`DELETE FROM ${table} WHERE profileId = ?`, [profileId]);
-    await insertRows(
-      connection,
-      table,
-      rows.map((row, position) => ({ profileId, position, ...row })),
-    );
+    await insertRows(connection, table, rows);
   }
 }

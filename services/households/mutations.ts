@@ -7,7 +7,7 @@ import {
   type ApplicationDateInput,
   type ProfileInput,
 } from '@/services/households/api';
-import { getActiveHouseholdKey } from '@/services/households/queries';
+import { getActiveHouseholdKey } from '@/services/households/cache';
 import type { HouseholdRecord } from '@/services/households/types';
 import { useRecordMutation, type Mutation } from '@/services/records/mutations';
 import { useUpdateSettings } from '@/services/settings/mutations';
@@ -15,16 +15,14 @@ import { useUpdateSettings } from '@/services/settings/mutations';
 /** Saves a profile and makes it the active household. */
 export function useSaveProfile(onSaved: () => void): Mutation<ProfileInput, HouseholdRecord> {
   const activateHousehold = useActivateHousehold();
-  return useRecordMutation(saveProfile, {
-    onSuccess(record) {
-      activateHousehold(record);
-      onSaved();
-    },
+  return useRecordMutation(saveProfile, (record) => {
+    activateHousehold(record);
+    onSaved();
   });
 }
 
 export function useDeleteProfile(onSuccess: () => void): Mutation<string> {
-  return useRecordMutation(deleteProfile, { onSuccess });
+  return useRecordMutation(deleteProfile, onSuccess);
 }
 
 export function useSaveApplicationDate(): Mutation<ApplicationDateInput> {

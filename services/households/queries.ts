@@ -3,7 +3,6 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type QueryClient,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -16,17 +15,11 @@ import {
   readActiveHousehold,
   readHousehold,
 } from '@/services/households/api';
+import { findCachedHousehold, getActiveHouseholdKey, HOUSEHOLD_KEY } from '@/services/households/cache';
 import type { HouseholdRecord } from '@/services/households/types';
 import { flattenPages, getNextPage, RECORDS_KEY } from '@/services/records/queries';
 import { useRules } from '@/services/rules/queries';
 import { useSetting } from '@/services/settings/queries';
-
-/** The prefix of the queries that hold one `HouseholdRecord`. */
-export const HOUSEHOLD_KEY = [RECORDS_KEY, 'household'] as const;
-
-export function getActiveHouseholdKey(profileId: string | null): readonly unknown[] {
-  return [...HOUSEHOLD_KEY, 'active', profileId];
-}
 
 /** The household that the tools work on. The data is null when there is no household. */
 export function useActiveHousehold(): UseQueryResult<HouseholdRecord | null> {
@@ -36,14 +29,6 @@ export function useActiveHousehold(): UseQueryResult<HouseholdRecord | null> {
     queryKey: getActiveHouseholdKey(profileId),
     queryFn: () => readActiveHousehold(database, profileId),
   });
-}
-
-function findCachedHousehold(queryClient: QueryClient, profileId: string): HouseholdRecord | undefined {
-  const entries = queryClient.getQueriesData<HouseholdRecord | null>({
-    queryKey: HOUSEHOLD_KEY,
-    stale: false,
-  });
-  return entries.map(([, record]) => record).find((record) => record?.id === profileId) ?? undefined;
 }
 
 export function useHousehold(profileId: string | null): UseQueryResult<HouseholdRecord | null> {

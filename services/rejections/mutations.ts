@@ -18,11 +18,9 @@ export function useSaveRejectionCase(
   onSaved: (caseId: string) => void,
 ): Mutation<RejectionCaseInput, RejectionCase> {
   const queryClient = useQueryClient();
-  return useRecordMutation(saveRejectionCase, {
-    onSuccess(rejectionCase) {
-      queryClient.setQueryData(getRejectionCaseKey(rejectionCase.id), rejectionCase);
-      onSaved(rejectionCase.id);
-    },
+  return useRecordMutation(saveRejectionCase, (rejectionCase) => {
+    queryClient.setQueryData(getRejectionCaseKey(rejectionCase.id), rejectionCase);
+    onSaved(rejectionCase.id);
   });
 }
 
@@ -31,7 +29,7 @@ export function useSaveCaseClosed(): Mutation<CaseClosedInput> {
 }
 
 export function useDeleteRejectionCase(onSuccess: () => void): Mutation<string> {
-  return useRecordMutation(deleteRejectionCase, { onSuccess });
+  return useRecordMutation(deleteRejectionCase, onSuccess);
 }
 
 export function useSaveAppealText(): Autosave<AppealTextInput> {

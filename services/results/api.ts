@@ -8,7 +8,12 @@ import { isResultOutdated } from '@/services/results/freshness';
 import { createResultRow, parseResultRow, type ResultRow } from '@/services/results/result-rows';
 import type { SavedResult } from '@/services/results/types';
 
-export interface ResultsInput {
+export interface ResultInput {
+  record: HouseholdRecord;
+  pack: RulesPack;
+}
+
+interface ResultsInput {
   records: HouseholdRecord[];
   pack: RulesPack;
 }
@@ -39,7 +44,13 @@ export async function countOutdatedHouseholds(database: Database, pack: RulesPac
     .reduce((total, { count }) => total + count, 0);
 }
 
-/** Adds a current result for each household. Earlier results are kept. */
+/** Adds a current result. Earlier results are kept. */
+export function saveResult(database: Database, { record, pack }: ResultInput, now: Date): Promise<void> {
+  const row = createResultRow(record, pack, now);
+  return database.runStatement((connection) => insertRows(connection, 'CalcResult', [row]));
+}
+
+/** Like `saveResult`, for many households in one transaction. */
 export function saveResults(database: Database, { records, pack }: ResultsInput, now: Date): Promise<void> {
   const rows = records.map((record) => createResultRow(record, pack, now));
   return database.runTransaction((connection) => insertRows(connection, 'CalcResult', rows));

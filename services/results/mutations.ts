@@ -1,14 +1,22 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import type { RulesPack } from '@/engine/rules/schema';
+import { updateCachedHousehold } from '@/services/households/cache';
 import { useRecordMutation, type Mutation } from '@/services/records/mutations';
 import {
   deleteResult,
   recalculateOutdatedResults,
-  saveResults,
-  type ResultsInput,
+  saveResult,
+  type ResultInput,
 } from '@/services/results/api';
 
-export function useSaveResults(): Mutation<ResultsInput> {
-  return useRecordMutation(saveResults);
+export function useSaveResult(): Mutation<ResultInput> {
+  const queryClient = useQueryClient();
+  return useRecordMutation(saveResult, (_output, { record, pack }) =>
+    updateCachedHousehold(queryClient, record.id, () => ({
+      latestResult: { stale: false, rulesVersion: pack.version },
+    })),
+  );
 }
 
 export function useRecalculateOutdatedResults(): Mutation<RulesPack, number> {
@@ -16,5 +24,5 @@ export function useRecalculateOutdatedResults(): Mutation<RulesPack, number> {
 }
 
 export function useDeleteResult(onSuccess: () => void): Mutation<string> {
-  return useRecordMutation(deleteResult, { onSuccess });
+  return useRecordMutation(deleteResult, onSuccess);
 }

@@ -15,7 +15,7 @@ import {
   saveCaseClosed,
   saveRejectionCase,
 } from '@/services/rejections/api';
-import { deleteResult, listResults, recalculateOutdatedResults, saveResults } from '@/services/results/api';
+import { deleteResult, listResults, recalculateOutdatedResults, saveResult } from '@/services/results/api';
 import { deleteAllData } from '@/services/settings/api';
 import {
   buildLargestProfile,
@@ -44,7 +44,7 @@ const WRITES = {
       profileId,
       answers: buildObligation({ severelyDisabledRecipient: true }),
     }),
-  'save a result': (database, { record }) => saveResults(database, { records: [record], pack }, NOW),
+  'save a result': (database, { record }) => saveResult(database, { record, pack }, NOW),
   'recalculate outdated results': (database) =>
     recalculateOutdatedResults(database, { ...pack, version: '2027.99' }, NOW),
   'delete a result': (database, { resultId }) => deleteResult(database, resultId),

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Sends Android's Back button to `onBack` while the screen is in front. */
-export function useHardwareBack(onBack: () => void): void {
+export function HardwareBackHandler({ onBack }: { onBack: () => void }): null {
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return;
@@ -14,4 +14,5 @@ export function useHardwareBack(onBack: () => void): void {
       return () => subscription.remove();
     }, [onBack]),
   );
+  return null;
 }
