@@ -58,6 +58,10 @@ function findNoWorkSavingsLimits(
   return passesOverLimit ? findBenefitLimits(noWorkHousehold, { field: 'financial' }, context) : null;
 }
 
+export function isOverAtAnyAmount(limits: BenefitLimit[]): boolean {
+  return limits.every(({ range }) => range.kind === 'never');
+}
+
 export function listLimitAmounts(limits: BenefitLimit[]): number[] {
   return limits.flatMap(({ range }) => (range.kind === 'atMost' ? [range.amount] : []));
 }

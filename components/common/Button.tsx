@@ -6,6 +6,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, sizes, spacing, type ColorName } from '@/constants/theme';
 import { useIsSlow } from '@/hooks/use-is-slow';
+import { useIsLargeText } from '@/hooks/use-text-scale';
 import { useThrottledPress } from '@/hooks/use-throttled-press';
 
 type Variant = 'primary' | 'secondary' | 'neutral' | 'danger' | 'dangerOutline';
@@ -38,6 +39,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { isThrottled, handlePress } = useThrottledPress(onPress);
   const showsSpinner = useIsSlow(isBusy);
+  const isLargeText = useIsLargeText();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -46,7 +48,7 @@ export function Button({
       style={[styles.button, styles[variant], (isThrottled || isBusy) && styles.inert, style]}
     >
       {showsSpinner && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !showsSpinner && <Icon name={icon} color={color} />}
+      {icon && !showsSpinner && !isLargeText && <Icon name={icon} color={color} />}
       <Typography isBold isCentered color={color}>
         {label}
       </Typography>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Row } from '@/components/common/Row';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-text-scale';
 
 interface Props {
   title?: string;
@@ -11,19 +13,32 @@ interface Props {
   children: ReactNode;
 }
 
+/** Also for anything else that has the shape of a card. */
+export function useCardStyle(): StyleProp<ViewStyle> {
+  return useIsLargeText() ? [styles.card, styles.narrowPadding] : styles.card;
+}
+
 export function Card({ title, accessory, children }: Props): ReactNode {
+  const cardStyle = useCardStyle();
+  if (title === undefined) return <View style={cardStyle}>{children}</View>;
+
+  const heading = (
+    <View style={styles.heading}>
+      <View style={styles.accentBar} />
+      <Typography role="heading" aria-level={2} variant="section">
+        {title}
+      </Typography>
+    </View>
+  );
   return (
-    <View role={title === undefined ? undefined : 'group'} style={cardStyle}>
-      {title !== undefined && (
-        <View style={styles.header}>
-          <View style={styles.heading}>
-            <View style={styles.accentBar} />
-            <Typography role="heading" aria-level={2} variant="section">
-              {title}
-            </Typography>
-          </View>
+    <View role="group" style={cardStyle}>
+      {accessory ? (
+        <Row isSpread>
+          {heading}
           {accessory}
-        </View>
+        </Row>
+      ) : (
+        heading
       )}
       {children}
     </View>
@@ -39,16 +54,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     borderRadius: radii.card,
   },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
+  narrowPadding: { paddingHorizontal: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   accentBar: { width: 4, height: 16, borderRadius: 2, backgroundColor: colors.brand },
 });
-
-/** For a pressable that looks like a card. */
-export const cardStyle = styles.card;

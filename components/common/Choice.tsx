@@ -5,6 +5,7 @@ import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-text-scale';
 
 export interface ChoiceContent {
   label: string;
@@ -35,23 +36,38 @@ export function Choice({
   isChecked,
   onPress,
 }: Props): ReactNode {
-  const icon = MARK_ICONS[role][isChecked ? 'checked' : 'unchecked'];
+  const isLargeText = useIsLargeText();
   const isChip = layout === 'chip';
+  const isHighlighted = isChecked && !isLocked;
+  const icon = MARK_ICONS[role][isChecked ? 'checked' : 'unchecked'];
+  const labelText = (
+    <Typography isBold isCentered={isChip} color={isHighlighted ? 'brandDark' : 'text'}>
+      {label}
+    </Typography>
+  );
   return (
     <Touchable
       role={role}
       aria-checked={isChecked}
       disabled={isLocked}
       onPress={onPress}
-      style={[styles.choice, styles[layout], isChecked && styles.checked, isLocked && styles.locked]}
+      style={[
+        styles.choice,
+        styles[layout],
+        isLargeText && styles.wrapping,
+        isChecked && styles.checked,
+        isLocked && styles.locked,
+      ]}
     >
-      {!isChip && <Icon name={icon} color={isChecked && !isLocked ? 'brand' : 'outline'} size={24} />}
-      <View style={isChip ? styles.chipText : styles.rowText}>
-        <Typography isBold isCentered={isChip} color={isChecked && !isLocked ? 'brandDark' : 'text'}>
-          {label}
-        </Typography>
-        {description !== undefined && <Typography variant="caption">{description}</Typography>}
-      </View>
+      {!isChip && <Icon name={icon} color={isHighlighted ? 'brand' : 'outline'} size={24} />}
+      {description === undefined ? (
+        labelText
+      ) : (
+        <View style={styles.text}>
+          {labelText}
+          <Typography variant="caption">{description}</Typography>
+        </View>
+      )}
       {isChip && isChecked && (
         <View style={styles.chipMark}>
           <Icon name="checkmark-circle" color="brand" size={20} />
@@ -78,11 +94,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
   },
-  row: { width: '100%', gap: spacing.md, paddingHorizontal: spacing.md },
+  row: { width: '100%', columnGap: spacing.md, paddingHorizontal: spacing.md },
+  // Text that needs more than one line goes under the mark, at full width.
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', paddingHorizontal: spacing.sm },
   checked: { backgroundColor: colors.brandTint, borderColor: colors.brand },
   locked: { backgroundColor: colors.page, borderColor: colors.line },
-  chipText: { flexShrink: 1 },
-  rowText: { flex: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   chipMark: {
     position: 'absolute',
     top: -7,

@@ -10,15 +10,18 @@ interface Props extends Figure {
   isTotal?: boolean;
 }
 
+/** A label this short never wraps, so it needs no minimum width. */
+const MAX_SHORT_LABEL_LENGTH = 3;
+
 /** A label at the left and its value at the right. The value moves to its own line when it must. */
-export const FigureLine = memo(function FigureLine({ label, value, isTotal }: Props): ReactNode {
+export const FigureLine = memo(function FigureLine({ label, caption, value, isTotal }: Props): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.line}>
       <Typography
         isBold={isTotal}
         color={isTotal ? 'text' : 'secondary'}
-        style={!isLargeText && styles.wrappingLabel}
+        style={!isLargeText && label.length > MAX_SHORT_LABEL_LENGTH && styles.wrappingLabel}
       >
         {label}
       </Typography>
@@ -30,6 +33,11 @@ export const FigureLine = memo(function FigureLine({ label, value, isTotal }: Pr
       >
         {value}
       </Typography>
+      {caption !== undefined && (
+        <Typography variant="caption" style={styles.caption}>
+          {caption}
+        </Typography>
+      )}
     </View>
   );
 });
@@ -38,4 +46,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   wrappingLabel: { flexBasis: 86, flexGrow: 1 },
   value: { marginLeft: 'auto', textAlign: 'right' },
+  caption: { width: '100%' },
 });

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type ko from '@/assets/locales/ko.json';
-import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { TextButton } from '@/components/common/TextButton';
 import { Typography } from '@/components/common/Typography';
+import { spacing } from '@/constants/theme';
 import { useTranslate } from '@/hooks/use-translate';
 
 export type GlossaryTerm = keyof typeof ko.glossary.terms;
@@ -14,7 +15,10 @@ export function GlossaryLinks({ terms }: { terms: GlossaryTerm[] }): ReactNode {
   const t = useTranslate();
   const [openTerm, setOpenTerm] = useState<GlossaryTerm | null>(null);
   return (
-    <Row>
+    <View style={styles.links}>
+      <Typography variant="caption" style={styles.hint}>
+        {t('glossary.hint')}
+      </Typography>
       {terms.map((term) => {
         const name = t(`glossary.terms.${term}.name`);
         return (
@@ -32,6 +36,11 @@ export function GlossaryLinks({ terms }: { terms: GlossaryTerm[] }): ReactNode {
           <Typography>{t(`glossary.terms.${openTerm}.meaning`)}</Typography>
         </Sheet>
       )}
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  hint: { width: '100%' },
+});

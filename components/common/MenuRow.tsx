@@ -6,6 +6,7 @@ import { IconDisc } from '@/components/common/IconDisc';
 import { Touchable } from '@/components/common/Touchable';
 import { Typography } from '@/components/common/Typography';
 import { spacing, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-text-scale';
 
 interface Props {
   icon: IconName;
@@ -15,15 +16,19 @@ interface Props {
   onPress: () => void;
 }
 
+/** Large text needs the chevron's space, so its colour marks the row as a link instead. */
 export function MenuRow({ icon, tone, label, caption, onPress }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <IconDisc icon={icon} tone={tone} size="small" />
       <View style={styles.text}>
-        <Typography isBold>{label}</Typography>
+        <Typography isBold color={isLargeText ? 'brand' : 'text'}>
+          {label}
+        </Typography>
         {caption !== undefined && <Typography variant="caption">{caption}</Typography>}
       </View>
-      <Icon name="chevron-forward" size={20} />
+      {!isLargeText && <Icon name="chevron-forward" size={20} />}
     </Touchable>
   );
 }

@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCardStyle } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
-import { colors, radii, spacing, tones, type Tone } from '@/constants/theme';
+import { colors, spacing, tones, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface Props {
@@ -34,11 +35,12 @@ export const Notice = memo(function Notice({
   children,
 }: Props): ReactNode {
   const { accent, text, tint, line } = tones[tone];
+  const cardStyle = useCardStyle();
   useAnnouncement(isAlert ? title : null);
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: colors[tint], borderColor: colors[line] }]}
+      style={[cardStyle, styles.notice, { backgroundColor: colors[tint], borderColor: colors[line] }]}
     >
       <View style={styles.header}>
         <Icon name={TONE_ICONS[tone]} color={accent} />
@@ -54,7 +56,7 @@ export const Notice = memo(function Notice({
 });
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.sm, padding: spacing.lg, borderWidth: 1, borderRadius: radii.card },
+  notice: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
 });

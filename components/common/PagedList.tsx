@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { QueryFallback } from '@/components/common/QueryContent';
+import { useContentStyle } from '@/components/common/ScreenBody';
 import { spacing } from '@/constants/theme';
-import { useBottomPadding } from '@/hooks/use-bottom-padding';
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -23,7 +23,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
 }: Props<Item>): ReactNode {
   const { data, error, hasNextPage, isFetching, fetchNextPage } = query;
-  const paddingBottom = useBottomPadding() + spacing.lg;
+  const contentStyle = useContentStyle();
 
   function handleEndReached(): void {
     if (hasNextPage && !isFetching) void fetchNextPage();
@@ -42,12 +42,11 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={data ? emptyState : <QueryFallback error={error} />}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={contentStyle}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  content: { gap: spacing.md, padding: spacing.lg },
 });

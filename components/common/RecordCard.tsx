@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, type BadgeProps } from '@/components/common/Badge';
-import { cardStyle } from '@/components/common/Card';
+import { useCardStyle } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { Touchable } from '@/components/common/Touchable';
@@ -18,6 +18,7 @@ interface Props {
 
 /** One entry of a list of households or saved results. */
 export function RecordCard({ title, captions, badges, onPress }: Props): ReactNode {
+  const cardStyle = useCardStyle();
   const spokenLabel = [title, ...captions, ...badges.map(({ label }) => label)].join(', ');
   return (
     <Touchable aria-label={spokenLabel} onPress={onPress} style={[cardStyle, styles.card]}>
@@ -28,11 +29,13 @@ export function RecordCard({ title, captions, badges, onPress }: Props): ReactNo
             {caption}
           </Typography>
         ))}
-        <Row>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </Row>
+        {badges.length > 0 && (
+          <Row>
+            {badges.map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </Row>
+        )}
       </View>
       <Icon name="chevron-forward" size={20} />
     </Touchable>

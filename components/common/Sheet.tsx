@@ -65,6 +65,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
             backgroundComponent={null}
             handleComponent={SheetHandle}
             enablePanDownToClose
+            enableContentPanningGesture={false}
             topInset={topInset}
             onChange={handleSnap}
             onClose={onClose}

@@ -5,6 +5,7 @@ import { CarTestsCard } from '@/components/changes/CarTestsCard';
 import { DeferredContent } from '@/components/common/DeferredContent';
 import { Notice } from '@/components/common/Notice';
 import { BenefitCard } from '@/components/compare/BenefitCard';
+import { ObligationSummary } from '@/components/result/ObligationSummary';
 import { OtherSupportCard } from '@/components/result/OtherSupportCard';
 import { ProvisionalCard } from '@/components/result/ProvisionalCard';
 import { getBenefitStatus } from '@/engine/assessment/reading';
@@ -14,6 +15,7 @@ import type { BenefitType } from '@/engine/benefits';
 import type { Evaluation } from '@/engine/evaluate';
 import { listOtherSupport } from '@/engine/other-support';
 import { useTranslate } from '@/hooks/use-translate';
+import { openTool } from '@/lib/navigation';
 import { describePayment } from '@/lib/text/result-rows';
 import { describeHeadline } from '@/lib/text/verdicts';
 import { useEvaluation } from '@/services/households/evaluation';
@@ -61,6 +63,9 @@ export function ProfileComparison({ record }: { record: HouseholdRecord }): Reac
         </DeferredContent>
       ))}
       <DeferredContent>
+        {record.obligation === null && (
+          <ObligationSummary verdicts={verdicts} onOpenCheck={() => openTool('obligation')} />
+        )}
         {hasRefusal(verdicts) && <OtherSupportCard programmes={listOtherSupport(assessment, pack)} />}
       </DeferredContent>
     </>

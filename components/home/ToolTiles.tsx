@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { cardStyle } from '@/components/common/Card';
+import { useCardStyle } from '@/components/common/Card';
 import { IconDisc } from '@/components/common/IconDisc';
 import { Touchable } from '@/components/common/Touchable';
 import { Typography } from '@/components/common/Typography';
@@ -16,6 +16,7 @@ const TILE_NAMES: ToolName[] = ['calculator', 'obligation', 'compare', 'checklis
 export const ToolTiles = memo(function ToolTiles(): ReactNode {
   const t = useTranslate();
   const isLargeText = useIsLargeText();
+  const cardStyle = useCardStyle();
   return (
     <View style={styles.grid}>
       {TILE_NAMES.map((name) => (

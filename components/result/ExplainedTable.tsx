@@ -5,11 +5,11 @@ import { FigureLine } from '@/components/common/FigureLine';
 import { Icon } from '@/components/common/Icon';
 import { RuleSheet } from '@/components/common/RuleSheet';
 import { Touchable } from '@/components/common/Touchable';
-import { Typography } from '@/components/common/Typography';
 import { colors, spacing } from '@/constants/theme';
 import { selectCitations } from '@/engine/rules/lookup';
 import type { Citation } from '@/engine/rules/schema';
 import { useTranslate } from '@/hooks/use-translate';
+import { describeFigure } from '@/lib/text/common';
 import type { ExplainedFigure } from '@/lib/text/result-rows';
 
 function ExplainedRow({ row, citations }: { row: ExplainedFigure; citations: Citation[] }): ReactNode {
@@ -19,14 +19,13 @@ function ExplainedRow({ row, citations }: { row: ExplainedFigure; citations: Cit
   return (
     <>
       <Touchable
-        aria-label={`${caption ? `${label}, ${caption}` : label}: ${value}`}
+        aria-label={describeFigure(row)}
         accessibilityHint={t('rule.openHint')}
         onPress={() => setIsOpen(true)}
         style={[styles.row, isTotal && styles.totalRow]}
       >
         <View style={styles.text}>
-          <FigureLine label={label} value={value} isTotal={isTotal} />
-          {caption !== undefined && <Typography variant="caption">{caption}</Typography>}
+          <FigureLine label={label} caption={caption} value={value} isTotal={isTotal} />
         </View>
         <Icon name="chevron-forward" size={18} />
       </Touchable>

@@ -23,10 +23,10 @@ export const LimitBars = memo(function LimitBars({
         const limit = range.kind === 'atMost' ? range.amount : 0;
         return (
           <View key={label} accessible role="listitem" aria-label={`${label}: ${value}`}>
+            <FigureLine label={label} value={value} />
             <View style={styles.track}>
               <View style={[styles.fill, { width: `${Math.min(1, limit / maxWage) * 100}%` }]} />
             </View>
-            <FigureLine label={label} value={value} />
           </View>
         );
       })}
@@ -35,7 +35,7 @@ export const LimitBars = memo(function LimitBars({
 });
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
-  track: { height: 6, marginBottom: spacing.xs, backgroundColor: colors.line, borderRadius: radii.pill },
+  list: { gap: spacing.md },
+  track: { height: 6, marginTop: spacing.xs, backgroundColor: colors.line, borderRadius: radii.pill },
   fill: { flex: 1, backgroundColor: colors.success, borderRadius: radii.pill },
 });

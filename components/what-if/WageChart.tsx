@@ -5,12 +5,13 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import { Row } from '@/components/common/Row';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, spacing } from '@/constants/theme';
-import type { WagePoint } from '@/engine/what-if';
+import type { BenefitLimit } from '@/engine/assessment/qualifying-range';
+import { listLimitAmounts, type WagePoint } from '@/engine/what-if';
 import { useTranslate } from '@/hooks/use-translate';
 
 interface Props {
   curve: WagePoint[];
-  limitAmounts: number[];
+  limits: BenefitLimit[];
   selectedPoint: WagePoint;
   /** Receives the wage under a tap or a drag. */
   onSelect: (wage: number) => void;
@@ -40,7 +41,7 @@ const WageColumns = memo(function WageColumns({
 });
 
 /** Wage against wage plus benefits. A line marks the wage at which each benefit ends. */
-export function WageChart({ curve, limitAmounts, selectedPoint, onSelect }: Props): ReactNode {
+export function WageChart({ curve, limits, selectedPoint, onSelect }: Props): ReactNode {
   const t = useTranslate();
   const [layoutWidth, setLayoutWidth] = useState(1);
   const maxWage = curve[curve.length - 1].wage;
@@ -65,7 +66,7 @@ export function WageChart({ curve, limitAmounts, selectedPoint, onSelect }: Prop
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View collapsable={false} onLayout={({ nativeEvent }) => setLayoutWidth(nativeEvent.layout.width)}>
             <WageColumns curve={curve} maxTotal={maxTotal} />
-            {limitAmounts.map((amount, index) => (
+            {listLimitAmounts(limits).map((amount, index) => (
               <View key={index} style={[styles.limit, { left: toLeft(amount) }]} />
             ))}
             {selectedPoint.wage <= maxWage && (

@@ -27,7 +27,7 @@ function buildBenefitSection({ readings }: Assessment, verdicts: BenefitVerdict[
       remarks.push(tPrint(`sheet.obligation.${obligation}`));
     if (lacksPupil) remarks.push(tPrint('sheet.noPupil'));
     const threshold = t('margin.threshold', { amount: getBenefitStatus(readings[0], type).threshold });
-    return { label: `${t(`benefit.name.${type}`)} (${threshold})`, value: remarks.join(' · ') };
+    return { label: t(`benefit.name.${type}`), caption: threshold, value: remarks.join(' · ') };
   });
   return {
     heading: tPrint('sheet.benefits'),

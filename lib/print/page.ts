@@ -47,8 +47,8 @@ section.half .figure b, section:not(.half) .figure span { flex-shrink: 0; }
 small, footer { color: ${colors.secondary}; font-size: 0.85em; }
 footer { margin-top: 1.2em; }`;
 
-function renderFigure({ label, value }: Figure): string {
-  return `<div class="figure"><span>${escapeHtml(label)}</span><b>${escapeHtml(value)}</b></div>`;
+function renderFigure({ label, caption = '', value }: Figure): string {
+  return `<div class="figure"><span>${escapeHtml(label)} <small>${escapeHtml(caption)}</small></span><b>${escapeHtml(value)}</b></div>`;
 }
 
 function renderItem({ text, note = '' }: PageItem): string {

@@ -8,7 +8,13 @@ import { selectPackText } from '@/lib/i18n';
 /** A label and its formatted value. */
 export interface Figure {
   label: string;
+  caption?: string;
   value: string;
+}
+
+/** The figure as one sentence for screen readers. */
+export function describeFigure({ label, caption, value }: Figure): string {
+  return `${caption ? `${label}, ${caption}` : label}: ${value}`;
 }
 
 /** A rule in one plain sentence, with the household's own figures. */

@@ -11,7 +11,6 @@ import { describeVehicleName } from '@/lib/text/vehicles';
 
 /** A row of a result that opens its rule. */
 export interface ExplainedFigure extends Figure {
-  caption?: string;
   explanation: Explanation;
   ruleIds: RuleId[];
   isTotal?: boolean;

@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { visitAllScreens } from '@/test/e2e/support/all-screens';
 import { test } from '@/test/e2e/support/fixtures';
 import { createHousehold } from '@/test/e2e/support/flows';
-import { listClippedText, listSmallTargets } from '@/test/e2e/support/layout-checks';
+import { listBrokenWords, listClippedText, listSmallTargets } from '@/test/e2e/support/layout-checks';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const ALL_SCREENS_TIMEOUT_MS = 600_000;
@@ -34,6 +34,7 @@ for (const locale of ['ko-KR', 'en-US']) {
       await visitAllScreens(app, async (name) => {
         await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
         expect.soft(await page.evaluate(listClippedText), name).toEqual([]);
+        expect.soft(await page.evaluate(listBrokenWords), name).toEqual([]);
         expect.soft(await page.locator('body').innerText(), name).not.toMatch(/\{\{|undefined|NaN/);
       });
     });

@@ -27,3 +27,21 @@ export function listClippedText() {
     })
     .map((text) => text.textContent);
 }
+
+/** Lists the visible words and amounts that are split over two lines for lack of width. */
+export function listBrokenWords() {
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  const brokenWords = [];
+  while (walker.nextNode()) {
+    for (const { 0: word, index } of walker.currentNode.data.matchAll(
+      /₩?\d[\d,]*\d원?|[A-Za-z]+|[가-힣]+/g,
+    )) {
+      range.setStart(walker.currentNode, index);
+      range.setEnd(walker.currentNode, index + word.length);
+      const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lineTops.size > 1) brokenWords.push(word);
+    }
+  }
+  return brokenWords;
+}
