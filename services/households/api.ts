@@ -101,12 +101,11 @@ export async function applyProfileEdit(
   await edit(previous);
   const current = await readRecord(connection, profileId);
   if (!current) throw new Error(`No HouseholdProfile with id=${profileId}`);
+  if (!previous || serializeAnswers(previous) === serializeAnswers(current)) return current;
 
-  if (previous && serializeAnswers(previous) !== serializeAnswers(current)) {
-    await connection.runAsync('UPDATE CalcResult SET stale = 1 WHERE profileId = ?', [profileId]);
-    await connection.runAsync('UPDATE RejectionCase SET stale = 1 WHERE profileId = ?', [profileId]);
-  }
-  return current;
+  await connection.runAsync('UPDATE CalcResult SET stale = 1 WHERE profileId = ? AND NOT stale', [profileId]);
+  await connection.runAsync('UPDATE RejectionCase SET stale = 1 WHERE profileId = ?', [profileId]);
+  return { ...current, latestResult: current.latestResult && { ...current.latestResult, stale: true } };
 }
 
 /** Saves the profile, its stale marks and the removal of its draft in one transaction. */

@@ -94,6 +94,11 @@ describe('saved results', () => {
     expect(await listResults(database, PAGE)).toMatchObject([{ stale }]);
   });
 
+  test('saving a profile returns the record as it is stored, with its stale mark', async () => {
+    const record = await updateProfile(await insertWithResult(), buildProfile(buildPension(1)));
+    expect(record).toEqual(await readHousehold(database, record.id));
+  });
+
   test('recalculating adds a result and keeps the old figures', async () => {
     await updateProfile(
       await insertWithResult(buildProfile(buildPension(100))),
