@@ -3,12 +3,16 @@ import type { ReactNode } from 'react';
 
 import type { Dependencies } from '@/api/dependencies';
 import { AppProviders } from '@/components/root/AppProviders';
+import { LIBRARY_LOADERS, loadToastModule } from '@/components/root/lazy-modules';
 import { ModulePreloader } from '@/components/root/ModulePreloader';
-import { loadToastModule } from '@/components/root/ToastHost';
 import { setUpPlatform } from '@/lib/platform-setup';
 
 const ROUTES = require.context('../../app');
-const MODULE_LOADERS = [...ROUTES.keys().map((path) => () => ROUTES(path)), loadToastModule];
+const MODULE_LOADERS = [
+  ...LIBRARY_LOADERS,
+  ...ROUTES.keys().map((path) => () => ROUTES(path)),
+  loadToastModule,
+];
 
 setUpPlatform();
 

@@ -1,12 +1,7 @@
 import { startTransition, useCallback, useState, type ReactNode } from 'react';
 
+import { loadToastModule } from '@/components/root/lazy-modules';
 import { ShowToastContext, type ShowToast, type Toast } from '@/hooks/use-show-toast';
-
-/** An inline require, because the toast libraries are large and the first screen does not need them. */
-export function loadToastModule(): typeof import('@/components/root/ToastOverlay') {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return require('@/components/root/ToastOverlay');
-}
 
 function LazyToastOverlay({ toast }: { toast: Toast }): ReactNode {
   const { ToastOverlay } = loadToastModule();
