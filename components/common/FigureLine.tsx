@@ -6,15 +6,11 @@ import { spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-text-scale';
 import type { Figure } from '@/lib/text/common';
 
-interface Props extends Figure {
-  isTotal?: boolean;
-}
-
 /** A label this short never wraps, so it needs no minimum width. */
 const MAX_SHORT_LABEL_LENGTH = 3;
 
 /** A label at the left and its value at the right. The value moves to its own line when it must. */
-export const FigureLine = memo(function FigureLine({ label, caption, value, isTotal }: Props): ReactNode {
+export const FigureLine = memo(function FigureLine({ label, caption, value, isTotal }: Figure): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.line}>

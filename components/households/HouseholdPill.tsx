@@ -6,12 +6,14 @@ import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { Typography } from '@/components/common/Typography';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-text-scale';
 import { useTranslate } from '@/hooks/use-translate';
 import { useActiveHousehold, useHouseholdCount } from '@/services/households/queries';
 
 /** Names the active household and opens the switcher. Hidden unless there are several households. */
 export const HouseholdPill = memo(function HouseholdPill(): ReactNode {
   const t = useTranslate();
+  const isLargeText = useIsLargeText();
   const { data: record } = useActiveHousehold();
   const { data: householdCount = 0 } = useHouseholdCount();
   if (!record || householdCount < 2) return null;
@@ -22,7 +24,7 @@ export const HouseholdPill = memo(function HouseholdPill(): ReactNode {
       onPress={() => router.navigate('/households/switch')}
       style={styles.pill}
     >
-      <Icon name="people" color="brand" size={18} />
+      {!isLargeText && <Icon name="people" color="brand" size={18} />}
       <Typography isBold color="brand" numberOfLines={1}>
         {record.label}
       </Typography>

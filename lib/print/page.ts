@@ -47,8 +47,9 @@ section.half .figure b, section:not(.half) .figure span { flex-shrink: 0; }
 small, footer { color: ${colors.secondary}; font-size: 0.85em; }
 footer { margin-top: 1.2em; }`;
 
-function renderFigure({ label, caption = '', value }: Figure): string {
-  return `<div class="figure"><span>${escapeHtml(label)} <small>${escapeHtml(caption)}</small></span><b>${escapeHtml(value)}</b></div>`;
+function renderFigure({ label, caption, value }: Figure): string {
+  const captionHtml = caption ? ` <small>${escapeHtml(caption)}</small>` : '';
+  return `<div class="figure"><span>${escapeHtml(label)}${captionHtml}</span><b>${escapeHtml(value)}</b></div>`;
 }
 
 function renderItem({ text, note = '' }: PageItem): string {

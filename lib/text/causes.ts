@@ -89,7 +89,8 @@ export function explainCause(cause: Finding, unknowns: AmountRef[], t: TFunction
     default:
       return {
         sentence: [...listDetails(cause, t), describeEffect(cause, unknowns, t)].join(' '),
-        figures: listComparisonFigures(cause, unknowns.length > 0, t),
+        // Without an effect, the table would give the same total twice.
+        figures: cause.impact === 0 ? [] : listComparisonFigures(cause, unknowns.length > 0, t),
       };
   }
 }

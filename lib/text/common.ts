@@ -10,6 +10,7 @@ export interface Figure {
   label: string;
   caption?: string;
   value: string;
+  isTotal?: boolean;
 }
 
 /** The figure as one sentence for screen readers. */

@@ -13,7 +13,6 @@ import { describeVehicleName } from '@/lib/text/vehicles';
 export interface ExplainedFigure extends Figure {
   explanation: Explanation;
   ruleIds: RuleId[];
-  isTotal?: boolean;
 }
 
 const FIELDS_BY_COMPONENT: Record<ComponentLabel, AmountField[]> = {

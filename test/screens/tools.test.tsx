@@ -29,6 +29,12 @@ describe('result', () => {
     expect(screen.getByRole('button', { name: 'Call the helpline, 129' })).toBeOnTheScreen();
   });
 
+  test('a household over the line can read the deductions that the app leaves out', async () => {
+    await renderApp('/results/current', { profiles: [buildProfile(buildPension(2_000_000))] });
+    await pressControl('button', 'When more may be deducted');
+    expect(screen.getByText(/replaced your Disability Pension/)).toBeOnTheScreen();
+  });
+
   test('a question that became relevant after saving is pointed out', async () => {
     await renderApp('/results/current', {
       profiles: [buildProfile({ vehicles: [buildVehicle({ cc: 1999, modelYear: 2018 })] })],
@@ -40,6 +46,25 @@ describe('result', () => {
     await renderApp('/results/current', { profiles, getCurrentTime: () => new Date('2027-12-31T15:00:00Z') });
     expect(await screen.findByText('Newer standards may exist')).toBeOnTheScreen();
   });
+});
+
+test('the comparison leads to the support obligation check while it is undone', async () => {
+  await renderApp('/compare', { profiles });
+  await pressControl('button', 'Support obligation check');
+  expect(screen.getByText(/Do you have parents or children/)).toBeOnTheScreen();
+});
+
+test('what-if says so when no wage would qualify', async () => {
+  await renderApp('/what-if', { profiles: [buildProfile(buildPension(2_000_000))] });
+  expect(await screen.findByText(/all four benefits, even with no wage/)).toBeOnTheScreen();
+});
+
+test('the overview shows a step that was done on the screen above it', async () => {
+  await renderApp('/households/overview', { profiles });
+  await pressControl('button', 'Continue');
+  await pressControl('button', 'Save result');
+  await pressControl('button', 'Previous screen');
+  expect(screen.getByText('Next: Do the family check')).toBeOnTheScreen();
 });
 
 describe('checklist', () => {

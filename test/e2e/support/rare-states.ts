@@ -33,7 +33,12 @@ export async function visitRefusedInputs(app, inspectScreen) {
 
 export async function visitIneligibleHousehold(app, inspectScreen) {
   await createHousehold(app, { transfers: { nationalPension: '115만', basicPension: '35만' } });
+  await app.pressButton('otherSupport.deductionsLabel');
   await inspectScreen('result-ineligible');
+
+  await app.launch('/checklist');
+  await app.pressButton('checklist.changeSituation');
+  await inspectScreen('checklist-situation');
 
   await app.launch('/obligation');
   await app.selectOption('answer.yes');
@@ -56,9 +61,9 @@ export async function visitIneligibleHousehold(app, inspectScreen) {
 export async function visitCaseload(app, inspectScreen) {
   const bytes = await buildDatabaseFile(async (database) => {
     await loadSampleHouseholds(database, { householdCount: 6, resultsPerHousehold: 1, now: NOW });
-    // A saved result with a null row crashes the screen that shows it.
+    // A saved result without benefit statuses crashes the screen that shows it.
     await database.runStatement((connection) =>
-      connection.execAsync(`UPDATE CalcResult SET components = '[null]'`),
+      connection.execAsync(`UPDATE CalcResult SET benefitStatuses = '[]'`),
     );
   });
   await installDatabaseFile(app, bytes);
