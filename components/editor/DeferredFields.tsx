@@ -1,12 +1,18 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { DeferredContent } from '@/components/common/DeferredContent';
-
-/** Defers the lower part of a step, unless an invalid field in it may have to take the focus. */
-export function DeferredFields({ isOnScreen, children }: ComponentProps<typeof DeferredContent>): ReactNode {
+/** False during a step's first render, unless an invalid field below its top may have to take the focus. */
+function useShowsAllFields(): boolean {
   const { errors } = useFormState();
-  return (
-    <DeferredContent isOnScreen={isOnScreen || Object.keys(errors).length > 0}>{children}</DeferredContent>
-  );
+  return useDeferredValue(true, Object.keys(errors).length > 0);
+}
+
+/** Mounts the lower part of a step in a background render. */
+export function DeferredFields({ children }: { children: ReactNode }): ReactNode {
+  return useShowsAllFields() && children;
+}
+
+/** Like `DeferredFields` for all rows but the first. A row added later mounts at once, and takes the focus. */
+export function DeferredRows({ children }: { children: ReactNode[] }): ReactNode {
+  return useShowsAllFields() ? children : children.slice(0, 1);
 }

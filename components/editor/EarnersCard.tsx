@@ -4,6 +4,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { TextButton } from '@/components/common/TextButton';
+import { DeferredRows } from '@/components/editor/DeferredFields';
 import { ProfileAmountField } from '@/components/editor/ProfileFields';
 import { RowHeading } from '@/components/editor/RowHeading';
 import { useProfileField } from '@/components/editor/use-profile-field';
@@ -52,19 +53,21 @@ export function EarnersCard(): ReactNode {
   });
   return (
     <Card title={t('editor.earners.title')}>
-      {fields.map(({ id }, index) => (
-        <Fragment key={id}>
-          {fields.length > 1 && (
-            <RowHeading
-              title={t('editor.earners.row', { number: index + 1 })}
-              onRemove={() => remove(index)}
-            />
-          )}
-          <ProfileAmountField name={`earners.${index}.earned`} field="earned" />
-          <ProfileAmountField name={`earners.${index}.business`} field="business" />
-          {isEarning[index] && <EarnerGroupsField index={index} />}
-        </Fragment>
-      ))}
+      <DeferredRows>
+        {fields.map(({ id }, index) => (
+          <Fragment key={id}>
+            {fields.length > 1 && (
+              <RowHeading
+                title={t('editor.earners.row', { number: index + 1 })}
+                onRemove={() => remove(index)}
+              />
+            )}
+            <ProfileAmountField name={`earners.${index}.earned`} field="earned" />
+            <ProfileAmountField name={`earners.${index}.business`} field="business" />
+            {isEarning[index] && <EarnerGroupsField index={index} />}
+          </Fragment>
+        ))}
+      </DeferredRows>
       {canAddEarner && (
         <TextButton icon="add-circle" label={t('editor.earners.add')} onPress={() => append(EMPTY_EARNER)} />
       )}

@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { GlossaryLinks } from '@/components/common/GlossaryLinks';
-import { DeferredFields } from '@/components/editor/DeferredFields';
+import { DeferredRows } from '@/components/editor/DeferredFields';
 import { FollowUpQuestion, RelevantQuestionsProvider } from '@/components/editor/FollowUpQuestion';
 import { ProfileChoiceField } from '@/components/editor/ProfileFields';
 import { VehicleCard } from '@/components/editor/VehicleCard';
@@ -40,11 +40,11 @@ export function VehiclesStep(): ReactNode {
   } as const;
   return (
     <RelevantQuestionsProvider>
-      {fields.map(({ id }, index) => (
-        <DeferredFields key={id} isOnScreen={index === 0}>
-          <VehicleCard index={index} onRemove={() => remove(index)} />
-        </DeferredFields>
-      ))}
+      <DeferredRows>
+        {fields.map(({ id }, index) => (
+          <VehicleCard key={id} index={index} onRemove={() => remove(index)} />
+        ))}
+      </DeferredRows>
       <FollowUpQuestion name="childrenUnder18">
         <Card>
           <ProfileChoiceField

@@ -116,3 +116,11 @@ test('a profile created from a tool returns to that tool with its input kept', a
   await app.pressButton('action.back');
   await expect(app.getText('10 days left to appeal')).toBeVisible();
 });
+
+test('a second vehicle takes the focus when it is added', async ({ app, page }) => {
+  await createHousehold(app, { vehicles: [{ cc: '998', value: '300만', modelYear: '2012' }] });
+  await app.pressButton('households.edit');
+  for (let step = 1; step < 4; step += 1) await app.pressButton('action.next');
+  await app.pressButton('editor.vehicle.add');
+  await expect(page.getByText(app.translate('editor.vehicle.body')).nth(1)).toBeFocused();
+});
