@@ -28,10 +28,13 @@ export function CauseCard({ cause, rank, rejectionCase: { review, noticeCategory
   const { unknowns } = review.assessment;
   const { sentence, figures } = explainCause(cause, unknowns, t);
   const source = describeCitations(selectCitations(review.citations, cause.ruleIds), t);
+  // While the support obligation blocks the benefit, no amount decides the outcome alone.
+  const isBlockedAnyway = review.verdict.obligation === 'blocks' && cause.category !== 'obligation';
+  const isDecisive = cause.isDecisive && unknowns.length === 0 && !isBlockedAnyway;
   const badges = (
     <Row>
       {cause.category === noticeCategory && <Badge tone="brand" icon="mail-open" label={t('cause.named')} />}
-      {cause.isDecisive && unknowns.length === 0 && <Badge tone="warning" label={t('cause.decisive')} />}
+      {isDecisive && <Badge tone="warning" label={t('cause.decisive')} />}
     </Row>
   );
   return (

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp, typeText } from '@/test/screens/render-app';
-import { buildProfile } from '@/test/support/builders';
+import { buildObligation, buildPension, buildProfile } from '@/test/support/builders';
 
 async function enterNoticeDate(dateParts) {
   for (const [part, text] of Object.entries(dateParts)) {
@@ -43,3 +43,17 @@ test('unknown savings are not said to change nothing', async () => {
   expect(await screen.findByText(/can't be told until you know: Financial assets/)).toBeOnTheScreen();
   expect(screen.queryByText(/changes nothing/)).toBeNull();
 });
+
+test.each([
+  ['low', 1],
+  ['high', 0],
+])(
+  'with a %s obligor and income over the line, %d cause decides the outcome alone',
+  async (obligorBand, expectedCount) => {
+    await analyseRefusal(
+      buildProfile(buildPension(1_500_000), { obligation: buildObligation({ obligorBand }) }),
+    );
+    expect(await screen.findByText('1. Income')).toBeOnTheScreen();
+    expect(screen.queryAllByText('Decides the outcome')).toHaveLength(expectedCount);
+  },
+);
