@@ -62,7 +62,7 @@ export type Finding<Category extends CauseCategory = CauseCategory> = {
     ruleIds: RuleId[];
     /** True when the household's own answers point to this cause. */
     isSupported: boolean;
-    /** True when the household would pass the income test without this cause, and fails with it. */
+    /** True when this cause could explain the refusal, and the income test passes without it. */
     isDecisive: boolean;
     /** The won that this cause adds to the monthly total. */
     impact: number;
