@@ -10,6 +10,8 @@ import { colors, fonts, fontSizes, sizes, spacing } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useTextScale } from '@/hooks/use-text-scale';
 import { useTranslate } from '@/hooks/use-translate';
+import { usePrefetchOnFocus } from '@/services/records/prefetch';
+import { prefetchSavedResults } from '@/services/results/queries';
 
 /** The largest at which four labels fit across a 320-point screen. */
 const MAX_LABEL_SCALE = 1.15;
@@ -25,6 +27,7 @@ export default function TabsLayout(): ReactNode {
   const t = useTranslate();
   const paddingBottom = useBottomPadding();
   const fontSize = fontSizes.caption * Math.min(useTextScale(), MAX_LABEL_SCALE);
+  usePrefetchOnFocus(prefetchSavedResults);
   return (
     <>
       <TabHeader>

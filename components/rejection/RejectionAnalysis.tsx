@@ -24,6 +24,7 @@ import { navigateBack } from '@/lib/navigation';
 import { useEvaluation } from '@/services/households/evaluation';
 import type { HouseholdRecord } from '@/services/households/types';
 import { useDeleteRejectionCase, useSaveCaseClosed } from '@/services/rejections/mutations';
+import { usePrefetchAppealText } from '@/services/rejections/queries';
 import type { RejectionCase } from '@/services/rejections/types';
 import { useRules } from '@/services/rules/queries';
 
@@ -45,6 +46,7 @@ export function RejectionAnalysis({
   const isUnchanged = isSameJudgement(review, { assessment, verdict: verdictToday });
   const isProvisional = review.assessment.unknowns.length > 0;
   const params = { caseId: id };
+  usePrefetchAppealText(id);
 
   return (
     <>

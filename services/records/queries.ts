@@ -1,4 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
 
 /** The prefix of every query key whose data comes from SQLite. */
 export const RECORDS_KEY = 'records';
@@ -7,6 +7,8 @@ export interface Page {
   offset: number;
   limit: number;
 }
+
+export type PagedQueryOptions<Row> = UseInfiniteQueryOptions<Row[], Error, Row[], QueryKey, Page>;
 
 /** The `getNextPageParam` of an infinite query whose page parameter is a `Page`. */
 export function getNextPage<Row>(rows: Row[], _pages: Row[][], { offset, limit }: Page): Page | undefined {

@@ -29,7 +29,6 @@ export type CaseClosedInput = Pick<RejectionCase, 'id' | 'closed'>;
 
 const SELECT_CASES = `SELECT id, profileId, noticeDate, decisionDate, benefit, noticeCategory, stale, closed,
   causes, review FROM RejectionCase`;
-const SELECT_CASE_BY_ID = `${SELECT_CASES} WHERE id = ?`;
 
 function parseCaseRow({ causes, review, stale, closed, ...columns }: CaseRow): RejectionCase {
   return {
@@ -46,11 +45,12 @@ export async function listRejectionCases(database: Database, profileId: string):
 }
 
 export async function readRejectionCase(database: Database, caseId: string): Promise<RejectionCase | null> {
-  const [row] = await database.queryRows<CaseRow>(SELECT_CASE_BY_ID, [caseId]);
+  const [row] = await database.queryRows<CaseRow>(`${SELECT_CASES} WHERE id = ?`, [caseId]);
   return row ? parseCaseRow(row) : null;
 }
 
-export function saveRejectionCase(database: Database, input: RejectionCaseInput): Promise<RejectionCase> {
+/** Returns the ID of the case. */
+export async function saveRejectionCase(database: Database, input: RejectionCaseInput): Promise<string> {
   const { causes, ...review } = input.review;
   const row = {
     id: input.caseId ?? nanoid(),
@@ -60,11 +60,8 @@ export function saveRejectionCase(database: Database, input: RejectionCaseInput)
     causes: JSON.stringify(causes),
     review: JSON.stringify(review),
   };
-  return database.runTransaction(async (connection) => {
-    await upsertRow(connection, 'RejectionCase', row);
-    const [savedRow] = await connection.getAllAsync<CaseRow>(SELECT_CASE_BY_ID, [row.id]);
-    return parseCaseRow(savedRow);
-  });
+  await database.runStatement((connection) => upsertRow(connection, 'RejectionCase', row));
+  return row.id;
 }
 
 /** Returns null until the user has edited the generated appeal draft. */

@@ -16,11 +16,18 @@ import type { RejectionCase } from '@/services/rejections/types';
 
 export function useSaveRejectionCase(
   onSaved: (caseId: string) => void,
-): Mutation<RejectionCaseInput, RejectionCase> {
+): Mutation<RejectionCaseInput, string> {
   const queryClient = useQueryClient();
-  return useRecordMutation(saveRejectionCase, (rejectionCase) => {
-    queryClient.setQueryData(getRejectionCaseKey(rejectionCase.id), rejectionCase);
-    onSaved(rejectionCase.id);
+  return useRecordMutation(saveRejectionCase, (id, { profileId, notice, review }) => {
+    queryClient.setQueryData<RejectionCase>(getRejectionCaseKey(id), (previous) => ({
+      id,
+      profileId,
+      ...notice,
+      review,
+      stale: false,
+      closed: previous?.closed ?? false,
+    }));
+    onSaved(id);
   });
 }
 

@@ -1,6 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 
+import type { Database } from '@/api/database/database';
 import { useDependencies } from '@/api/dependencies';
+import { usePrefetchOnFocus } from '@/services/records/prefetch';
 import { RECORDS_KEY } from '@/services/records/queries';
 import { listRejectionCases, readAppealText, readRejectionCase } from '@/services/rejections/api';
 import type { RejectionCase } from '@/services/rejections/types';
@@ -27,12 +30,25 @@ export function useRejectionCase(caseId: string): UseQueryResult<RejectionCase |
   });
 }
 
+function getAppealTextOptions(database: Database, caseId: string): UseQueryOptions<string | null> {
+  return { queryKey: [...APPEAL_TEXT_KEY, caseId], queryFn: () => readAppealText(database, caseId) };
+}
+
+export function usePrefetchAppealText(caseId: string): void {
+  usePrefetchOnFocus(
+    useCallback(
+      (queryClient, database) => queryClient.prefetchQuery(getAppealTextOptions(database, caseId)),
+      [caseId],
+    ),
+  );
+}
+
 export function useAppealText(caseId: string): UseQueryResult<string | null> {
-  const { database } = useDependencies();
-  return useQuery({
-    queryKey: [...APPEAL_TEXT_KEY, caseId],
-    queryFn: () => readAppealText(database, caseId),
-    // The editor starts from the first value that it gets, which must not predate a pending write.
-    gcTime: 0,
-  });
+  const queryClient = useQueryClient();
+  // The next editor starts from the first value that it gets, which must not predate a pending write.
+  useEffect(
+    () => () => queryClient.removeQueries({ queryKey: [...APPEAL_TEXT_KEY, caseId] }),
+    [caseId, queryClient],
+  );
+  return useQuery(getAppealTextOptions(useDependencies().database, caseId));
 }

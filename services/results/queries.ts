@@ -1,26 +1,35 @@
 import {
   useInfiniteQuery,
   useQuery,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { Database } from '@/api/database/database';
 import { useDependencies } from '@/api/dependencies';
 import { LIST_PAGE_SIZE } from '@/constants/config';
-import { flattenPages, getNextPage, RECORDS_KEY } from '@/services/records/queries';
+import { flattenPages, getNextPage, RECORDS_KEY, type PagedQueryOptions } from '@/services/records/queries';
 import { countOutdatedHouseholds, listResults, readResult } from '@/services/results/api';
 import type { SavedResult } from '@/services/results/types';
 import { useRules } from '@/services/rules/queries';
 
-export function useSavedResults(): UseInfiniteQueryResult<SavedResult[]> {
-  const { database } = useDependencies();
-  return useInfiniteQuery({
+function getResultListOptions(database: Database): PagedQueryOptions<SavedResult> {
+  return {
     queryKey: [RECORDS_KEY, 'results'],
     queryFn: ({ pageParam }) => listResults(database, pageParam),
     initialPageParam: { offset: 0, limit: LIST_PAGE_SIZE },
-    getNextPageParam: getNextPage<SavedResult>,
-    select: flattenPages<SavedResult>,
-  });
+    getNextPageParam: getNextPage,
+    select: flattenPages,
+  };
+}
+
+export function useSavedResults(): UseInfiniteQueryResult<SavedResult[]> {
+  return useInfiniteQuery(getResultListOptions(useDependencies().database));
+}
+
+export function prefetchSavedResults(queryClient: QueryClient, database: Database): Promise<void> {
+  return queryClient.prefetchInfiniteQuery(getResultListOptions(database));
 }
 
 export function useSavedResult(resultId: string): UseQueryResult<SavedResult | null> {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp, typeText } from '@/test/screens/render-app';
+import { advanceTime, pressControl, renderApp, typeText } from '@/test/screens/render-app';
 import { buildObligation, buildPension, buildProfile } from '@/test/support/builders';
 
 async function enterNoticeDate(dateParts) {
@@ -10,12 +10,13 @@ async function enterNoticeDate(dateParts) {
 }
 
 async function analyseRefusal(profile, category = null) {
-  await renderApp('/rejections/new', { profiles: [profile] });
+  const { connection } = await renderApp('/rejections/new', { profiles: [profile] });
   await enterNoticeDate({ Year: '2026', Month: '10', Day: '19' });
   await pressControl('button', 'Next');
   await pressControl('button', 'Next');
   if (category) await pressControl('radio', category);
   await pressControl('button', 'Analyse');
+  return connection;
 }
 
 test('the Yesterday shortcut fills and echoes the date', async () => {
@@ -57,3 +58,26 @@ test.each([
     expect(screen.queryAllByText('Decides the outcome')).toHaveLength(expectedCount);
   },
 );
+
+test('a closed case stays closed when it is analysed again', async () => {
+  await analyseRefusal(buildProfile());
+  await pressControl('checkbox', /Appeal filed or dropped/);
+  for (const name of ['Analyse again', 'Next', 'Next', 'Analyse']) await pressControl('button', name);
+  expect(screen.getByRole('checkbox', { name: /Appeal filed or dropped/ })).toBeChecked();
+});
+
+test('an appeal that is reopened during a slow write starts from the edited text', async () => {
+  const connection = await analyseRefusal(buildProfile());
+  await pressControl('button', 'Write the appeal draft');
+  const { runAsync } = connection;
+  let finishWrite;
+  connection.runAsync = (sql, params) =>
+    new Promise((resolve) => (finishWrite = resolve)).then(() => runAsync(sql, params));
+
+  await typeText('Text of the appeal', '고친 글');
+  await pressControl('button', 'Previous screen');
+  await pressControl('button', 'Write the appeal draft');
+  finishWrite();
+  await advanceTime();
+  expect(await screen.findByLabelText('Text of the appeal')).toHaveDisplayValue('고친 글');
+});

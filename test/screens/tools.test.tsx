@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { printAsync } from 'expo-print';
+import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
 
@@ -97,6 +98,15 @@ test('the obligation outcome follows the date when the app comes to the front', 
   now = new Date('2027-06-30T15:00:00Z');
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
   expect(screen.getByText('Exempt')).toBeOnTheScreen();
+});
+
+test('the Saved tab lists a result that was saved after Home was shown', async () => {
+  await renderApp('/', { profiles: [buildProfile({}, { label: '김치가게' })] });
+  await pressControl('button', /^Income calculator/);
+  await pressControl('button', 'Save result');
+  await pressControl('button', 'Previous screen');
+  act(() => router.navigate('/results'));
+  expect(screen.getByRole('button', { name: /^김치가게, .*Recognized income/ })).toBeOnTheScreen();
 });
 
 test('the day of application shows when the decision is due', async () => {

@@ -178,7 +178,7 @@ describe('household list', () => {
     await insertRejected('last day', '2026-10-09');
     await insertRejected('later deadline', '2026-12-01');
     await insertRejected('passed', '2026-10-08');
-    const { id } = await insertRejected('closed', '2026-10-10');
+    const id = await insertRejected('closed', '2026-10-10');
     await saveCaseClosed(database, { id, closed: true });
     expect(await listLabels()).toEqual(['last day', 'later deadline', 'outdated', 'closed', 'passed']);
   });
