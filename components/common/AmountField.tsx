@@ -16,6 +16,8 @@ interface Props extends FieldProps {
   value: AmountText;
   /** Offers "I don't know" while the field is blank, so choosing it never discards text. */
   allowsUnknown?: boolean;
+  /** A blank field does not mean 0, so it shows no 0. */
+  isRequired?: boolean;
   onChange: (text: AmountText) => void;
   onBlur?: () => void;
 }
@@ -26,13 +28,21 @@ const UNIT_KEYS = [
   { symbol: '억', name: 'eok' },
 ] as const;
 
-export function AmountField({ value, allowsUnknown, onChange, onBlur, ...fieldProps }: Props): ReactNode {
+export function AmountField({
+  value,
+  allowsUnknown,
+  isRequired,
+  onChange,
+  onBlur,
+  ...fieldProps
+}: Props): ReactNode {
   const t = useTranslate();
   const isLargeText = useIsLargeText();
   const inputRef = useRef<TextInput>(null);
   const { label, error } = fieldProps;
   const isUnknown = value === null;
   const text = value ?? '';
+  const blankPlaceholder = isRequired ? undefined : '0';
 
   function handleUnitPress(symbol: string): void {
     onChange(text + symbol);
@@ -47,7 +57,7 @@ export function AmountField({ value, allowsUnknown, onChange, onBlur, ...fieldPr
             ref={inputRef}
             aria-label={label}
             inputMode="decimal"
-            placeholder={isUnknown ? t('amount.unknownValue') : '0'}
+            placeholder={isUnknown ? t('amount.unknownValue') : blankPlaceholder}
             unit={t('amount.unit')}
             isInvalid={error !== undefined}
             value={text}

@@ -62,6 +62,7 @@ export function ManualComparison({ input, onChange }: Props): ReactNode {
           onSelect={(size) => onChange({ ...input, householdSize: size })}
         />
         <AmountField
+          isRequired
           label={t('result.recognizedIncome')}
           hint={t('compare.incomeHint')}
           error={income.ok ? undefined : describeInputError(income.error, t)}

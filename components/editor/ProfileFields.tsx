@@ -19,13 +19,15 @@ type ChoiceProps = Pick<ChoiceFieldProps<string | number>, 'label' | 'hint' | 'l
 export function ProfileAmountField({
   name,
   field,
-}: Named<AmountText> & { field: AmountFieldName }): ReactNode {
+  isRequired,
+}: Named<AmountText> & { field: AmountFieldName; isRequired?: boolean }): ReactNode {
   const t = useTranslate();
   const { guidance } = useRules().pack;
   const { props, onChange, onBlur } = useProfileField(name);
   return (
     <AmountField
       allowsUnknown
+      isRequired={isRequired}
       label={t(`field.${field}.label`)}
       hint={t(`field.${field}.hint`, guidance)}
       onChange={onChange}

@@ -72,7 +72,7 @@ export function VehicleCard({ index, onRemove }: { index: number; onRemove: () =
         label={t('editor.vehicle.purpose')}
         options={purposeOptions}
       />
-      <ProfileAmountField name={`${row}.valueKrw`} field="vehicleValue" />
+      <ProfileAmountField isRequired name={`${row}.valueKrw`} field="vehicleValue" />
       <ProfileTextField
         name={`${row}.modelYear`}
         label={t('editor.vehicle.modelYear')}
